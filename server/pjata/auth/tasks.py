@@ -1,0 +1,3 @@
+from pjata.core.tasks import TaskDefinition
+
+TASKS: list[TaskDefinition] = []

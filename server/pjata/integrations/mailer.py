@@ -1,0 +1,7 @@
+from typing import Protocol
+
+
+class Mailer(Protocol): ...  # SCAFFOLD
+
+
+def build_mailer(settings): ...

@@ -1,0 +1,7 @@
+from typing import Protocol
+
+
+class Translator(Protocol): ...  # SCAFFOLD
+
+
+def build_translator(settings): ...

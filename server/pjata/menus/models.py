@@ -1,0 +1,49 @@
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from pjata.core.database import Entity
+from pjata.core.search import build_search_column, build_search_index
+from pjata.core.text import LocalizedText, build_empty_text
+
+
+class MenuItemSource(StrEnum):
+    MANUAL = auto()
+    SCAN = auto()
+    ASSISTANT = auto()
+
+
+class MenuItemStatus(StrEnum):
+    DRAFT = auto()
+    PUBLISHED = auto()
+
+
+class MenuSection(Entity):
+    __tablename__ = "menu_sections"
+
+    restaurant_id: Mapped[UUID] = mapped_column(ForeignKey("restaurants.id", ondelete="CASCADE"), index=True)
+    name: Mapped[LocalizedText]
+    position: Mapped[int]
+
+
+class MenuItem(Entity):
+    __tablename__ = "menu_items"
+    __table_args__ = (
+        build_search_index("menu_items", "status = 'published'"),
+        CheckConstraint("price_lek > 0", name="price_positive"),
+    )
+
+    section_id: Mapped[UUID] = mapped_column(ForeignKey("menu_sections.id", ondelete="CASCADE"), index=True)
+    restaurant_id: Mapped[UUID] = mapped_column(ForeignKey("restaurants.id", ondelete="CASCADE"), index=True)
+    name: Mapped[LocalizedText]
+    description: Mapped[LocalizedText] = mapped_column(default=build_empty_text)
+    price_lek: Mapped[int]
+    photo_key: Mapped[str | None] = mapped_column(ForeignKey("media_files.key", ondelete="SET NULL"), index=True)
+    source: Mapped[MenuItemSource] = mapped_column(default=MenuItemSource.MANUAL)
+    status: Mapped[MenuItemStatus] = mapped_column(default=MenuItemStatus.DRAFT)
+    translated_auto: Mapped[bool] = mapped_column(default=False)
+    position: Mapped[int]
+
+    search_text: Mapped[str] = build_search_column("(name ->> 'sq') || ' ' || (name ->> 'en')")

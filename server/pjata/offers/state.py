@@ -1,0 +1,23 @@
+"""An offer's status at a given time. The stored status lags by up to one worker interval, so reads derive it."""
+
+from datetime import datetime
+
+from sqlalchemy import ColumnElement, and_, literal_column
+
+from pjata.offers.models import Offer, OfferStatus
+
+PUBLISHED_STATUSES = (OfferStatus.SCHEDULED, OfferStatus.ACTIVE)
+# Literals, because the planner cannot match a bound parameter to a partial index.
+IS_PUBLISHED = Offer.status.in_([literal_column(f"'{status}'") for status in PUBLISHED_STATUSES])
+
+
+def get_effective_status(offer: Offer, now: datetime) -> OfferStatus:
+    if offer.status not in PUBLISHED_STATUSES:
+        return offer.status
+    if offer.ends_at <= now:
+        return OfferStatus.EXPIRED
+    return OfferStatus.ACTIVE if offer.starts_at <= now else OfferStatus.SCHEDULED
+
+
+def is_active_at(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
+    return and_(IS_PUBLISHED, Offer.starts_at <= now, Offer.ends_at > now)
