@@ -22,8 +22,8 @@ def upgrade() -> None:
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_one_time_codes")),
+        sa.UniqueConstraint("email", "purpose", name=op.f("uq_one_time_codes_email_purpose")),
     )
-    op.create_index(op.f("ix_one_time_codes_email"), "one_time_codes", ["email"], unique=False)
     op.create_table(
         "rate_limit_counters",
         sa.Column("key", sa.Text(), nullable=False),
@@ -58,10 +58,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("auth_id", name=op.f("uq_users_auth_id")),
-        sa.UniqueConstraint("push_token", name=op.f("uq_users_push_token")),
     )
     op.create_index(
         "uq_users_email", "users", ["email"], unique=True, postgresql_where=sa.text("deletion_requested_at IS NULL")
+    )
+    op.create_index(
+        "uq_users_push_token", "users", ["push_token"], unique=True, postgresql_where=sa.text("push_token IS NOT NULL")
     )
     op.create_table(
         "refresh_tokens",
@@ -75,11 +77,7 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_refresh_tokens_user_id"), table_name="refresh_tokens")
     op.drop_table("refresh_tokens")
-    op.drop_index("uq_users_email", table_name="users", postgresql_where=sa.text("deletion_requested_at IS NULL"))
     op.drop_table("users")
-    op.drop_index(op.f("ix_rate_limit_counters_expires_at"), table_name="rate_limit_counters")
     op.drop_table("rate_limit_counters")
-    op.drop_index(op.f("ix_one_time_codes_email"), table_name="one_time_codes")
     op.drop_table("one_time_codes")

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import select
 
@@ -12,6 +12,14 @@ from pjata.core.errors import ErrorCode, ForbiddenError, UnauthenticatedError
 from pjata.users.models import User, UserRole
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
+
+
+async def get_client_ip(request: Request) -> str:
+    # A Unix socket has no client address.
+    return request.client.host if request.client else ""
+
+
+ClientIp = Annotated[str, Depends(get_client_ip)]
 
 
 async def get_current_user(bearer: BearerCredentials, context: Context, session: Session, now: Now) -> User:

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pjata.core.database import Entity
@@ -19,8 +19,9 @@ class CodePurpose(StrEnum):
 
 class OneTimeCode(Entity):
     __tablename__ = "one_time_codes"
+    __table_args__ = (UniqueConstraint("email", "purpose"),)
 
-    email: Mapped[str] = mapped_column(index=True)
+    email: Mapped[str]
     purpose: Mapped[CodePurpose]
     language: Mapped[Language]
     code_hash: Mapped[str]

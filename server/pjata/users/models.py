@@ -8,6 +8,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from pjata.core.database import Entity
 from pjata.core.text import Language
 
+MAX_NOTIFY_RADIUS_KM = 25
+
 
 class UserRole(StrEnum):
     DINER = auto()
@@ -30,7 +32,11 @@ class User(Entity):
     __table_args__ = (
         # Partial, so that the address can open a new account while the deleted one awaits its purge.
         Index("uq_users_email", "email", unique=True, postgresql_where=text("deletion_requested_at IS NULL")),
-        CheckConstraint("notify_radius_km > 0 AND notify_radius_km <= 25", name="notify_radius_range"),
+        # Partial, because changing a fully unique column waits for the foreign-key locks of a running fan-out.
+        Index("uq_users_push_token", "push_token", unique=True, postgresql_where=text("push_token IS NOT NULL")),
+        CheckConstraint(
+            f"notify_radius_km > 0 AND notify_radius_km <= {MAX_NOTIFY_RADIUS_KM}", name="notify_radius_range"
+        ),
     )
 
     auth_id: Mapped[str] = mapped_column(unique=True, default=lambda: secrets.token_urlsafe(24))
@@ -41,9 +47,17 @@ class User(Entity):
     notify_radius_km: Mapped[float] = mapped_column(Double, default=5)
     last_lat: Mapped[float | None] = mapped_column(Double)
     last_lng: Mapped[float | None] = mapped_column(Double)
-    push_token: Mapped[str | None] = mapped_column(unique=True)
+    push_token: Mapped[str | None]
     push_platform: Mapped[PushPlatform | None]
     terms_accepted_at: Mapped[datetime | None]
     ai_consented_at: Mapped[datetime | None]
     deletion_requested_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+
+    @property
+    def has_accepted_terms(self) -> bool:
+        return self.terms_accepted_at is not None
+
+    @property
+    def has_ai_consent(self) -> bool:
+        return self.ai_consented_at is not None

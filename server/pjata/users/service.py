@@ -1,0 +1,75 @@
+from datetime import datetime
+
+from sqlalchemy import exists, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from pjata.core.errors import ConflictError, FieldError, FieldErrorCode, InvalidFieldsError
+from pjata.core.text import Language
+from pjata.restaurants.models import Restaurant
+from pjata.users.models import User, UserRole
+from pjata.users.push_tokens import attach_push_token, detach_push_tokens
+from pjata.users.schemas import UserUpdate
+
+COPIED_FIELDS = {"role", "language", "theme", "notify_radius_km", "last_lat", "last_lng"}
+
+
+async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
+    return await session.scalar(select(User).where(User.email == email, User.deletion_requested_at.is_(None)))
+
+
+async def get_or_create_user(session: AsyncSession, email: str, language: Language, now: datetime) -> User:
+    users = await session.scalars(
+        insert(User)
+        .values(email=email, language=language, created_at=now)
+        # DO NOTHING would not return the existing row.
+        .on_conflict_do_update(
+            index_elements=[User.email], index_where=User.deletion_requested_at.is_(None), set_={"email": email}
+        )
+        .returning(User)
+    )
+    return users.one()
+
+
+def list_missing_fields(changes: UserUpdate) -> list[str]:
+    """List the fields that another field of `changes` requires."""
+    missing_fields = []
+    position = changes.model_dump(include={"last_lat", "last_lng"}, exclude_unset=True, by_alias=True)
+    if position and position != {"lastLat": None, "lastLng": None}:
+        missing_fields += [field for field in ("lastLat", "lastLng") if position.get(field) is None]
+    if changes.push_token and not changes.push_platform:
+        missing_fields.append("pushPlatform")
+    if changes.push_platform and "push_token" not in changes.model_fields_set:
+        missing_fields.append("pushToken")
+    return missing_fields
+
+
+def record_consents(user: User, changes: UserUpdate, now: datetime) -> None:
+    """Keep the time of the first acceptance. Becoming an owner accepts the terms."""
+    if changes.has_accepted_terms is False:
+        if user.role == UserRole.OWNER:
+            raise ConflictError("hasAcceptedTerms cannot be false while role=owner")
+        user.terms_accepted_at = None
+    elif changes.has_accepted_terms or changes.role == UserRole.OWNER:
+        user.terms_accepted_at = user.terms_accepted_at or now
+
+    if changes.has_ai_consent is False:
+        user.ai_consented_at = None
+    elif changes.has_ai_consent:
+        user.ai_consented_at = user.ai_consented_at or now
+
+
+async def update_user(session: AsyncSession, user: User, changes: UserUpdate, now: datetime) -> User:
+    if missing_fields := list_missing_fields(changes):
+        raise InvalidFieldsError([FieldError(field=field, code=FieldErrorCode.REQUIRED) for field in missing_fields])
+    if changes.role == UserRole.DINER and await session.scalar(select(exists().where(Restaurant.owner_id == user.id))):
+        raise ConflictError(f"user_id={user.id} owns a restaurant, so role must stay owner")
+
+    if changes.push_token and changes.push_platform:
+        await attach_push_token(session, user, changes.push_token, changes.push_platform)
+    elif "push_token" in changes.model_fields_set:
+        await detach_push_tokens(session, User.id == user.id)
+    for name, value in changes.model_dump(include=COPIED_FIELDS, exclude_unset=True).items():
+        setattr(user, name, value)
+    record_consents(user, changes, now)
+    return user
