@@ -1,7 +1,20 @@
-"""Text search on generated columns. The SQL function `normalize_search_text` comes from the first migration."""
+"""Text search on generated columns. The first migration defines the SQL functions and the spelling rules."""
 
-from sqlalchemy import Computed, Index, text
+import re
+import unicodedata
+from collections.abc import Iterable
+
+from sqlalchemy import ARRAY, ColumnElement, Computed, Index, SQLColumnExpression, Text, any_, bindparam, func, text
 from sqlalchemy.orm import Mapped, mapped_column
+
+WORD_PARAMETER_PREFIX = "word_"
+QUERY_WORD = re.compile(r'[^\s,.;:!?"“”()/-]+')
+# The variants of a shorter word would match unrelated names.
+WORD_WITH_VARIANTS = re.compile(r"[a-z]{4,}")
+# Albanian definite and plural endings and the English plural, after a stem of at least four letters.
+INFLECTED_WORD = re.compile(r"([a-z]{4,}?)(?:[aei]t|[aeious])")
+# A word of four letters keeps its length, because its stem is too short: tavë and tava, not tav.
+ALTERNATE_ENDINGS = {"a": "e", "e": "a"}
 
 
 def build_search_column(source_sql: str) -> Mapped[str]:
@@ -16,3 +29,41 @@ def build_search_index(table_name: str, where_sql: str) -> Index:
         postgresql_ops={"search_text": "gin_trgm_ops"},
         postgresql_where=text(where_sql),
     )
+
+
+def fold_case_and_accents(value: str) -> str:
+    decomposed = unicodedata.normalize("NFKD", value.casefold())
+    return "".join(character for character in decomposed if not unicodedata.combining(character))
+
+
+def list_stems(word: str) -> list[str]:
+    """Return the prefixes that the other grammatical forms of `word` start with."""
+    folded_word = fold_case_and_accents(word)
+    if not WORD_WITH_VARIANTS.fullmatch(folded_word):
+        return []
+    if match := INFLECTED_WORD.fullmatch(folded_word):
+        return [match[1]]
+    if ending := ALTERNATE_ENDINGS.get(folded_word[-1]):
+        return [folded_word, folded_word[:-1] + ending]
+    return [folded_word]
+
+
+def build_search_values(query: str) -> dict[str, object]:
+    """Return the bind values of `build_search_conditions`. A query of only punctuation is searched as typed."""
+    values: dict[str, object] = {}
+    for index, word in enumerate(QUERY_WORD.findall(query) or query.split()):
+        name = f"{WORD_PARAMETER_PREFIX}{index}"
+        values |= {name: word, f"stems_of_{name}": list_stems(word)}
+    return values
+
+
+def build_search_conditions(
+    search_text: SQLColumnExpression[str], parameter_names: Iterable[str]
+) -> list[ColumnElement[bool]]:
+    """Build one condition for each query word in `parameter_names`."""
+    patterns_by_word = [
+        func.build_search_patterns(bindparam(name, type_=Text), bindparam(f"stems_of_{name}", type_=ARRAY(Text)))
+        for name in sorted(parameter_names)
+        if name.startswith(WORD_PARAMETER_PREFIX)
+    ]
+    return [search_text.like(any_(patterns)) for patterns in patterns_by_word]
