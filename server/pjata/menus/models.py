@@ -8,6 +8,8 @@ from pjata.core.database import Entity
 from pjata.core.search import build_search_column, build_search_index
 from pjata.core.text import LocalizedText, build_empty_text
 
+DEFAULT_SECTION_NAME: LocalizedText = {"sq": "Pjatat", "en": "Dishes"}
+
 
 class MenuItemSource(StrEnum):
     MANUAL = auto()

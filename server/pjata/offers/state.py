@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement, and_, literal_column
 from pjata.offers.models import Offer, OfferStatus
 
 PUBLISHED_STATUSES = (OfferStatus.SCHEDULED, OfferStatus.ACTIVE)
+ENDED_STATUSES = (OfferStatus.EXPIRED, OfferStatus.WITHDRAWN)
 # Literals, because the planner cannot match a bound parameter to a partial index.
 IS_PUBLISHED = Offer.status.in_([literal_column(f"'{status}'") for status in PUBLISHED_STATUSES])
 

@@ -1,6 +1,7 @@
 """Opening hours: a weekly schedule on the Europe/Tirane wall clock, where day "0" is Monday."""
 
 from datetime import UTC, datetime, timedelta
+from itertools import pairwise
 from typing import Annotated, Literal
 
 from pydantic import Field, StringConstraints
@@ -15,8 +16,9 @@ Weekday = Literal["0", "1", "2", "3", "4", "5", "6"]
 ClockTime = Annotated[str, StringConstraints(pattern=r"^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$")]
 # [open, close]. A close at or before the open is on the next day.
 Shift = Annotated[list[ClockTime], Field(min_length=2, max_length=2)]
+DayShifts = Annotated[list[Shift], Field(max_length=2)]
 # A day without shifts is closed. A week without shifts means that the hours are unknown.
-Hours = dict[Weekday, Annotated[list[Shift], Field(max_length=2)]]
+Hours = dict[Weekday, DayShifts]
 # [start, end) in minutes since Monday 00:00.
 Interval = tuple[int, int]
 
@@ -52,6 +54,11 @@ def list_shift_intervals(hours: Hours) -> list[Interval]:
     return sorted(intervals)
 
 
+def has_overlapping_shifts(shifts: DayShifts) -> bool:
+    intervals = list_shift_intervals({"0": shifts})
+    return any(next_start < end for (_, end), (next_start, _) in pairwise(intervals))
+
+
 def merge_intervals(sorted_intervals: list[Interval]) -> list[Interval]:
     merged: list[Interval] = []
     for start, end in sorted_intervals:
@@ -75,4 +82,5 @@ def get_open_status(hours: Hours, now: datetime) -> OpenStatus | None:
     is_open = start <= minute
     local_minute = now.astimezone(TIRANE).replace(second=0, microsecond=0)
     changes_at = local_minute + timedelta(minutes=(end if is_open else start) - minute)
-    return OpenStatus(is_open=is_open, changes_at=changes_at.astimezone(UTC))
+    # Addition resets `fold`, which gives a past time during the hour that repeats in October.
+    return OpenStatus(is_open=is_open, changes_at=changes_at.replace(fold=local_minute.fold).astimezone(UTC))
