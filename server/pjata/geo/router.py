@@ -1,3 +1,26 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from pjata.core.dependencies import Context, Now, Session
+from pjata.geo import pins, service
+from pjata.geo.distance import Coordinates
+from pjata.geo.schemas import GeocodeParams, GeocodeResult, MapPin, MapPinParams, ReverseGeocodeResult
 
 router = APIRouter(tags=["geo"])
+
+
+@router.get("/map-pins")
+async def list_map_pins(params: Annotated[MapPinParams, Query()], session: Session, now: Now) -> list[MapPin]:
+    return await pins.list_map_pins(session, params, now)
+
+
+@router.get("/geocode")
+async def search_locations(params: Annotated[GeocodeParams, Query()], context: Context) -> list[GeocodeResult]:
+    """Search localities and addresses, preferring addresses near `lat` and `lng`. Without `q`, list the main cities."""
+    return await service.search_locations(context.integrations.geocoder, params)
+
+
+@router.get("/geocode/reverse")
+async def describe_location(point: Annotated[Coordinates, Query()], context: Context) -> ReverseGeocodeResult:
+    return await service.describe_location(context.integrations.geocoder, point)

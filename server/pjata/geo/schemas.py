@@ -8,12 +8,13 @@ from pydantic import Field, model_validator
 
 from pjata.core.pagination import PageParams
 from pjata.core.schemas import MAX_PRICE_LEK, ApiModel, Latitude, Longitude
-from pjata.core.text import Name
+from pjata.core.text import Name, limit_text
 from pjata.geo.distance import Coordinates
 from pjata.offers.models import OfferType
 
 DEFAULT_RADIUS_KM = 5
 MAX_RADIUS_KM = 25
+MAX_ADDRESS_QUERY_LENGTH = 200
 
 RadiusKm = Annotated[float, Field(gt=0, le=MAX_RADIUS_KM)]
 
@@ -87,6 +88,10 @@ class MapPin(ApiModel):
     offers: list[MapPinOffer] = Field(description="Best first. The badge shows the first one that has not ended.")
 
 
+class GeocodeParams(OriginParams):
+    q: Annotated[str, limit_text(MAX_ADDRESS_QUERY_LENGTH)] = ""
+
+
 class GeocodeKind(StrEnum):
     LOCALITY = auto()
     ADDRESS = auto()
@@ -95,13 +100,13 @@ class GeocodeKind(StrEnum):
 class GeocodeResult(ApiModel):
     kind: GeocodeKind = Field(description="A locality's coordinates are its centre, too coarse for a restaurant.")
     name: str
-    area: str | None = Field(description="The town or county that contains the result.")
+    area: str | None = Field(description="The district and town, or the county, that contains the result.")
     label: str = Field(description="The text for an address field or a location header.")
     lat: float
     lng: float
 
 
 class ReverseGeocodeResult(ApiModel):
-    label: str | None = Field(description="District and town, or the town alone. Null when unknown.")
+    label: str | None = Field(description="District and town, or the town alone. Null outside the coverage.")
     address: str | None = Field(description="Street, house number and town. Null when the street is unknown.")
     is_outside_coverage: bool = Field(description="Whether the point is far from every Albanian locality.")
