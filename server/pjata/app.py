@@ -3,7 +3,10 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import structlog
 from fastapi import FastAPI
+from fastapi.middleware import Middleware
+from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
@@ -11,10 +14,12 @@ from pjata.admin.router import router as admin_router
 from pjata.assistant.router import router as assistant_router
 from pjata.auth.router import router as auth_router
 from pjata.categories.router import router as categories_router
+from pjata.core.body_limits import BodyLimitMiddleware
 from pjata.core.context import AppContext
 from pjata.core.database import create_pooled_engine
 from pjata.core.error_handlers import register_error_handlers
 from pjata.core.errors import ErrorResponse
+from pjata.core.request_logging import RequestLoggingMiddleware
 from pjata.core.settings import Settings
 from pjata.follows.router import router as follows_router
 from pjata.geo.router import router as geo_router
@@ -59,6 +64,20 @@ ROUTERS = [
     admin_router,
     pages_router,
 ]
+MIDDLEWARE = [
+    Middleware(RequestLoggingMiddleware),
+    Middleware(
+        GZipMiddleware,
+        # A smaller response fits TCP's initial congestion window, so compression would save no round trip.
+        minimum_size=14_000,
+        compresslevel=1,
+        # Compressed HTML would expose its CSRF token to the BREACH attack.
+        exclude_content_types=("image/*", "font/*", "text/html"),
+    ),
+    Middleware(BodyLimitMiddleware),
+]
+
+logger = structlog.get_logger()
 
 
 def build_operation_id(route: APIRoute) -> str:
@@ -70,13 +89,16 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
 
     @asynccontextmanager
     async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        logger.info("api_started")
         yield
         await context.engine.dispose()
+        logger.info("api_stopped")
 
     app = FastAPI(
         title="Pjata API",
         version="1.0.0",
         lifespan=lifespan,
+        middleware=MIDDLEWARE,
         docs_url=None,
         redoc_url=None,
         generate_unique_id_function=build_operation_id,

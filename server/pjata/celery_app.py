@@ -2,6 +2,7 @@
 
 import asyncio
 
+import structlog
 from celery import Celery
 
 from pjata.auth import tasks as auth_tasks
@@ -45,6 +46,8 @@ def register_task(
         name=definition.name, queue=definition.queue, time_limit=definition.time_limit_seconds, shared=False
     )
     def run_async_task(*arguments: str) -> None:
+        # Never unbound, so that Celery's log line for a failure names the task.
+        structlog.contextvars.bind_contextvars(task=definition.name)
         context = AppContext(settings, integrations, create_unpooled_engine(settings.database_url))
         asyncio.run(definition.function(context, *arguments))
 

@@ -70,7 +70,12 @@ def create_pooled_engine(settings: Settings) -> AsyncEngine:
         max_overflow=0,
         pool_timeout=settings.database_pool_timeout_seconds,
         hide_parameters=True,
-        connect_args={"server_settings": server_settings},
+        connect_args={
+            "server_settings": server_settings,
+            "timeout": settings.database_pool_timeout_seconds,
+            # The server's own timeout never arrives over a connection that silently drops packets.
+            "command_timeout": settings.statement_timeout_seconds + 1,
+        },
     )
 
 

@@ -1,9 +1,11 @@
 """Converts every exception to an `ErrorResponse`."""
 
+import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic_core import ErrorDetails
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
@@ -16,6 +18,7 @@ from pjata.core.errors import (
     InvalidFieldsError,
     UnavailableError,
 )
+from pjata.core.request_logging import REQUEST_ID_HEADER
 
 # A validator selects a specific code with `PydanticCustomError(FieldErrorCode.X, message)`.
 FIELD_ERROR_CODE_BY_PYDANTIC_TYPE: dict[str, FieldErrorCode] = {
@@ -34,11 +37,16 @@ ERROR_CODE_BY_STATUS = {
     405: ErrorCode.NOT_FOUND,
     413: ErrorCode.PAYLOAD_TOO_LARGE,
 }
+# Connection failure, deadlock, exhausted resources, and shutdown or statement timeout.
+TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
+HANDLED_EXCEPTIONS = (ApiError, RequestValidationError, HTTPException, DBAPIError, PoolTimeoutError, OSError)
+
+logger = structlog.get_logger()
 
 
-def build_error_response(error: ApiError, status_code: int | None = None) -> JSONResponse:
+def build_error_response(error: ApiError) -> JSONResponse:
     body = ErrorResponse(code=error.code, message=str(error), field_errors=error.field_errors)
-    return JSONResponse(body.model_dump(by_alias=True), status_code or error.status_code, error.headers)
+    return JSONResponse(body.model_dump(by_alias=True), error.status_code, error.headers)
 
 
 def build_field_error(detail: ErrorDetails) -> FieldError:
@@ -49,25 +57,43 @@ def build_field_error(detail: ErrorDetails) -> FieldError:
     )
 
 
-def register_error_handlers(app: FastAPI) -> None:
-    @app.exception_handler(ApiError)
-    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
-        return build_error_response(error)
+def is_transient_failure(exception: Exception) -> bool:
+    if isinstance(exception, DBAPIError):
+        sqlstate = getattr(exception.orig, "sqlstate", None) or ""
+        return exception.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
+    # asyncpg raises a plain OSError when a connection is refused, reset or times out.
+    return isinstance(exception, PoolTimeoutError | OSError)
 
-    @app.exception_handler(RequestValidationError)
-    async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
-        return build_error_response(InvalidFieldsError([build_field_error(detail) for detail in error.errors()]))
 
-    @app.exception_handler(HTTPException)
-    async def handle_http_exception(_request: Request, exception: HTTPException) -> JSONResponse:
+def convert_exception(exception: Exception) -> ApiError:
+    """Convert one of `HANDLED_EXCEPTIONS`. A database error that a retry cannot fix is raised again."""
+    if isinstance(exception, ApiError):
+        return exception
+    if isinstance(exception, RequestValidationError):
+        return InvalidFieldsError([build_field_error(detail) for detail in exception.errors()])
+    if isinstance(exception, HTTPException):
         error = ApiError(exception.detail, ERROR_CODE_BY_STATUS.get(exception.status_code, ErrorCode.VALIDATION_FAILED))
+        error.status_code = exception.status_code
         error.headers = dict(exception.headers or {})
-        return build_error_response(error, exception.status_code)
+        return error
+    if is_transient_failure(exception):
+        logger.error("storage_unavailable", exc_info=exception)
+        return UnavailableError("The database or the media directory is unavailable")
+    raise exception
 
-    @app.exception_handler(PoolTimeoutError)
-    async def handle_pool_timeout(_request: Request, _error: PoolTimeoutError) -> JSONResponse:
-        return build_error_response(UnavailableError("Timed out waiting for a database connection"))
 
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-        return build_error_response(ApiError("Unhandled server error"))
+async def handle_exception(_request: Request, exception: Exception) -> JSONResponse:
+    return build_error_response(convert_exception(exception))
+
+
+async def handle_unexpected_exception(request: Request, _exception: Exception) -> JSONResponse:
+    error = ApiError("Unhandled server error")
+    # This handler runs outside the middleware that adds the header to every other response.
+    error.headers = {REQUEST_ID_HEADER: request.scope["request_id"]}
+    return build_error_response(error)
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    for exception_type in HANDLED_EXCEPTIONS:
+        app.add_exception_handler(exception_type, handle_exception)
+    app.add_exception_handler(Exception, handle_unexpected_exception)
