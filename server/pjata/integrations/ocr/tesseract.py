@@ -1,0 +1,74 @@
+"""Reads a menu with two Tesseract passes: one locates the columns, and one reads them as a single column."""
+
+import os
+from collections import defaultdict
+from enum import IntEnum
+
+import pytesseract
+from PIL import Image
+
+from pjata.integrations.ocr.columns import list_regions
+from pjata.integrations.ocr.geometry import Box, Word
+from pjata.integrations.ocr.layout import parse_menu
+from pjata.integrations.ocr.preprocessing import preprocess_image
+from pjata.integrations.scan_results import RecognizedItem, ScanError, ScanErrorCode
+
+LANGUAGES = ("sqi", "eng")
+PASS_TIMEOUT_SECONDS = 45
+
+# Tesseract's OpenMP threads busy-wait, which makes it many times slower on a machine with other load.
+os.environ["OMP_THREAD_LIMIT"] = "1"
+
+
+class SegmentationMode(IntEnum):
+    SINGLE_BLOCK = 6
+    SPARSE_TEXT = 11
+
+
+def is_tesseract_installed() -> bool:
+    try:
+        return set(LANGUAGES) <= set(pytesseract.get_languages())
+    except pytesseract.TesseractNotFoundError:
+        return False
+
+
+def recognize_menu(image: Image.Image) -> list[RecognizedItem]:
+    if not is_tesseract_installed():
+        raise ScanError(
+            f"Install Tesseract with languages={LANGUAGES}, or set LLM_VISION_MODEL",
+            ScanErrorCode.SCANNER_NOT_CONFIGURED,
+        )
+    page = preprocess_image(image)
+    words = [word for line in recognize_lines(page, SegmentationMode.SPARSE_TEXT) for word in line]
+    column = stack_regions(page, list_regions(words, Box(0, 0, *page.size)))
+    return parse_menu(recognize_lines(column, SegmentationMode.SINGLE_BLOCK))
+
+
+def stack_regions(page: Image.Image, regions: list[Box]) -> Image.Image:
+    size = (max(region.width for region in regions), sum(region.height for region in regions))
+    column = Image.new("L", size, "white")
+    top = 0
+    for region in regions:
+        column.paste(page.crop(region), (0, top))
+        top += region.height
+    return column
+
+
+def recognize_lines(image: Image.Image, mode: SegmentationMode) -> list[list[Word]]:
+    try:
+        table = pytesseract.image_to_data(
+            image,
+            lang="+".join(LANGUAGES),
+            config=f"--psm {mode} --dpi 300",
+            output_type=pytesseract.Output.DICT,
+            timeout=PASS_TIMEOUT_SECONDS,
+        )
+    except RuntimeError as error:  # pytesseract raises it for a timeout and for a non-zero exit status.
+        raise ScanError(f"Tesseract failed: {error}", ScanErrorCode.SCANNER_FAILED) from error
+    lines = defaultdict(list)
+    for values in zip(*table.values(), strict=True):
+        row = dict(zip(table, values, strict=True))
+        if text := row["text"].strip():
+            box = Box(row["left"], row["top"], row["left"] + row["width"], row["top"] + row["height"])
+            lines[row["block_num"], row["par_num"], row["line_num"]].append(Word(text, box, row["conf"]))
+    return list(lines.values())
