@@ -12,7 +12,7 @@ QUERY_WORD = re.compile(r'[^\s,.;:!?"“”()/-]+')
 # The variants of a shorter word would match unrelated names.
 WORD_WITH_VARIANTS = re.compile(r"[a-z]{4,}")
 # Albanian definite and plural endings and the English plural, after a stem of at least four letters.
-INFLECTED_WORD = re.compile(r"([a-z]{4,}?)(?:[aei]t|[aeious])")
+INFLECTED_WORD = re.compile(r"([a-z]{4,}?)(?:[aei]t|i[ao]|[aeious])")
 # A word of four letters keeps its length, because its stem is too short: tavë and tava, not tav.
 ALTERNATE_ENDINGS = {"a": "e", "e": "a"}
 

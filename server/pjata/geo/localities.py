@@ -52,7 +52,7 @@ MAIN_CITIES = [locality for locality in LOCALITIES if locality.population >= MAI
 
 def search_localities(query: str) -> list[Locality]:
     """Return the localities with a word that starts with `query`: exact matches first, then the largest."""
-    name = normalize_place_name(query)
+    name = ADDRESS_SUFFIX.sub("", normalize_place_name(query))
     matches = [
         locality
         for locality in LOCALITIES
