@@ -1,13 +1,14 @@
 """A client for an OpenAI-compatible endpoint that answers with JSON of a given schema."""
 
 import asyncio
-import json
 from collections.abc import Sequence
 from functools import cache
 from pathlib import Path
 from typing import TYPE_CHECKING, TypeVar
 
 from pydantic import BaseModel, ValidationError
+from pydantic.json_schema import GenerateJsonSchema, JsonSchemaValue
+from pydantic_core.core_schema import StringSchema
 
 from pjata.core.errors import ErrorCode, UnavailableError
 from pjata.core.settings import Settings
@@ -74,6 +75,12 @@ class CompletionChoice(BaseModel):
 
 class Completion(BaseModel):
     choices: list[CompletionChoice]
+
+
+class ResponseSchemaGenerator(GenerateJsonSchema):
+    def str_schema(self, schema: StringSchema) -> JsonSchemaValue:
+        """Omit patterns and lengths, whose support varies between endpoints. Validation still enforces them."""
+        return {"type": "string"}
 
 
 @cache
@@ -148,14 +155,16 @@ class LanguageModel:
     ) -> str:
         from openai import APIError, APIStatusError
 
+        schema = response_type.model_json_schema(schema_generator=ResponseSchemaGenerator)
         try:
             response = await client.chat.completions.with_raw_response.create(
                 model=self.model_name,
                 messages=messages,
-                temperature=0,
+                # Above zero, so that a retry does not reproduce an invalid response.
+                temperature=0.2,
                 response_format={
                     "type": "json_schema",
-                    "json_schema": {"name": response_type.__name__, "schema": response_type.model_json_schema()},
+                    "json_schema": {"name": response_type.__name__, "schema": schema},
                 },
             )
         except APIStatusError as error:
@@ -164,3 +173,9 @@ class LanguageModel:
         except APIError as error:
             raise ModelRequestError(f"The request to the model endpoint raised {type(error).__name__}") from error
         return response.text
+
+
+def build_text_model(settings: Settings) -> LanguageModel | None:
+    if not (settings.llm_base_url and settings.llm_model):
+        return None
+    return LanguageModel(settings, settings.llm_model, INTERACTIVE_TIMEOUT_SECONDS)
