@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from fastapi.middleware import Middleware
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
+from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
 from pjata.admin.router import router as admin_router
@@ -108,4 +109,5 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
+    app.mount("/static", StaticFiles(packages=[("pjata.pages", "static")]))
     return app

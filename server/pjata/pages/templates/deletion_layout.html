@@ -1,0 +1,4 @@
+{% extends "pages/public_layout.html" %}
+
+{% block title %}{{ t.deletion.title }}{% endblock %}
+{% block lead %}{{ t.deletion.lead }}{% endblock %}
