@@ -1,11 +1,12 @@
 """Decodes an untrusted image and re-encodes it as upright JPEGs without metadata."""
 
+import struct
 from collections.abc import Sequence
 from dataclasses import dataclass
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, UnidentifiedImageError
 
 from pjata.core.errors import ErrorCode, InvalidInputError, PayloadTooLargeError
 from pjata.media.schemas import MediaSize
@@ -14,6 +15,18 @@ MAX_PIXEL_COUNT = 25_000_000
 # Pillow allocates a pointer per row, so the pixel count alone does not bound its memory.
 MAX_SIDE_PIXELS = 30_000
 DIMENSION_LIMIT_MESSAGE = f"The image exceeds {MAX_PIXEL_COUNT} pixels in total or {MAX_SIDE_PIXELS} on one side"
+# Pillow raises SyntaxError for a malformed PNG chunk, and IndexError or struct.error for truncated EXIF data.
+DECODE_ERRORS = (OSError, ValueError, SyntaxError, IndexError, struct.error)
+# Not `ImageOps.exif_transpose`, which also rewrites the other EXIF tags and fails on any malformed one.
+TRANSPOSE_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 @dataclass(frozen=True)
@@ -33,7 +46,7 @@ def encode_renditions(file: BinaryIO, renditions: Sequence[Rendition]) -> dict[M
     image = decode_image(file, renditions[0].max_side_pixels)
     content_by_size = {}
     for rendition in renditions:
-        downscale_image(image, rendition.max_side_pixels)
+        image = downscale_image(image, rendition.max_side_pixels)
         buffer = BytesIO()
         image.save(buffer, "JPEG", quality=rendition.jpeg_quality, optimize=True)
         content_by_size[rendition.size] = buffer.getvalue()
@@ -42,18 +55,19 @@ def encode_renditions(file: BinaryIO, renditions: Sequence[Rendition]) -> dict[M
 
 def decode_image(file: BinaryIO, max_side_pixels: int) -> Image.Image:
     try:
-        image = convert_to_rgb(open_image(file, max_side_pixels))
-        downscale_image(image, max_side_pixels)
-        ImageOps.exif_transpose(image, in_place=True)
+        image = open_image(file, max_side_pixels)
+        transpose = TRANSPOSE_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+        image = convert_to_rgb(image)
+        image = downscale_image(image, max_side_pixels)
     except UnidentifiedImageError as error:
         raise InvalidInputError("The file's content is not JPEG or PNG", ErrorCode.IMAGE_UNSUPPORTED) from error
     except Image.DecompressionBombError as error:
         raise PayloadTooLargeError(DIMENSION_LIMIT_MESSAGE, ErrorCode.IMAGE_TOO_LARGE) from error
-    except (OSError, SyntaxError, ValueError) as error:  # Pillow raises SyntaxError for a malformed PNG chunk.
+    except DECODE_ERRORS as error:
         raise InvalidInputError(f"The image cannot be decoded: {error}", ErrorCode.IMAGE_CORRUPT) from error
     # The JPEG encoder would copy a comment from `info`.
     image.info.clear()
-    return image
+    return image if transpose is None else image.transpose(transpose)
 
 
 def open_image(file: BinaryIO, max_side_pixels: int) -> Image.Image:
@@ -83,5 +97,8 @@ def convert_mode(image: Image.Image, mode: str) -> Image.Image:
     return image if image.mode == mode else image.convert(mode)
 
 
-def downscale_image(image: Image.Image, max_side_pixels: int) -> None:
-    image.thumbnail((max_side_pixels, max_side_pixels), Image.Resampling.LANCZOS)
+def downscale_image(image: Image.Image, max_side_pixels: int) -> Image.Image:
+    scale = min(1, max_side_pixels / max(image.size))
+    # Not `thumbnail`, which rounds the short side of a very narrow image down to 0.
+    width, height = (max(1, round(side * scale)) for side in image.size)
+    return image.resize((width, height), Image.Resampling.LANCZOS)

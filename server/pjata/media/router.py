@@ -2,6 +2,7 @@ from fastapi import APIRouter, UploadFile
 from fastapi.responses import FileResponse
 
 from pjata.auth.dependencies import CurrentOwner
+from pjata.core.body_limits import MAX_UPLOAD_BODY_BYTES
 from pjata.core.dependencies import Context, Now, Session
 from pjata.media import service
 from pjata.media.schemas import MediaKey, MediaRead, MediaSize
@@ -12,7 +13,7 @@ router = APIRouter(tags=["media"])
 CACHE_HEADERS = {"Cache-Control": "public, max-age=31536000, immutable"}
 
 
-@router.post("/media", status_code=201)
+@router.post("/media", status_code=201, max_body_size=MAX_UPLOAD_BODY_BYTES)
 async def upload_media(
     file: UploadFile, owner: CurrentOwner, context: Context, session: Session, now: Now
 ) -> MediaRead:

@@ -9,6 +9,7 @@ from typing import BinaryIO
 from sqlalchemy import ColumnElement, and_, delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pjata.core.body_limits import MAX_UPLOAD_FILE_BYTES
 from pjata.core.errors import (
     ErrorCode,
     FieldError,
@@ -26,7 +27,6 @@ from pjata.media.storage import delete_image_files, get_image_path, write_image_
 from pjata.metadata import load_metadata
 from pjata.users.models import User
 
-MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 UPLOAD_RATE_LIMIT = RateLimit("uploads", requests_per_hour=300)
 UNATTACHED_RETENTION = timedelta(hours=24)
 PURGE_BATCH_SIZE = 5000
@@ -40,8 +40,8 @@ async def store_upload(
 ) -> str:
     """Store the image in `file` and return its key. Commits `session`, so that decoding holds no connection."""
     byte_count = file.seek(0, SEEK_END)
-    if byte_count > MAX_UPLOAD_BYTES:
-        message = f"The file has {byte_count} bytes; expected at most {MAX_UPLOAD_BYTES}"
+    if byte_count > MAX_UPLOAD_FILE_BYTES:
+        message = f"The file has {byte_count} bytes; expected at most {MAX_UPLOAD_FILE_BYTES}"
         raise PayloadTooLargeError(message, ErrorCode.IMAGE_TOO_LARGE)
     await consume_rate_limit(session, UPLOAD_RATE_LIMIT, owner.id, now)
     await session.commit()

@@ -1,14 +1,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pjata.core.errors import ConflictError, ErrorCode
-from pjata.core.text import LANGUAGES, LocalizedText
+from pjata.core.text import LocalizedText
 from pjata.menus.models import DEFAULT_SECTION_NAME, MenuItem, MenuItemStatus, MenuSection
 from pjata.menus.schemas import MAX_SECTIONS_PER_MENU, MenuRead, MenuSectionCreate, MenuSectionRead, MenuSectionUpdate
-from pjata.menus.service import build_section_read, list_items, list_sections, read_menu
+from pjata.menus.service import build_name_condition, build_section_read, list_items, list_sections, read_menu
 from pjata.restaurants.editing import (
     apply_changes,
     check_any_language,
@@ -38,16 +38,13 @@ async def create_section(session: AsyncSession, owner: User, values: MenuSection
 async def get_or_create_section(
     session: AsyncSession, owner: User, restaurant_id: UUID, name: LocalizedText
 ) -> MenuSection:
-    """Match `name` in either language, ignoring case and accents. An empty `name` selects the default section."""
+    """An empty `name` selects the default section."""
     await get_owned_restaurant(session, owner, restaurant_id, for_update=True)
     if not any(name.values()):
         name = DEFAULT_SECTION_NAME
-    requested_names = [func.normalize_search_text(text) for text in name.values() if text]
-    stored_names = [func.normalize_search_text(MenuSection.name[language].astext) for language in LANGUAGES]
     section_id = await session.scalar(
         select(MenuSection.id)
-        .where(MenuSection.restaurant_id == restaurant_id)
-        .where(or_(*(stored_name.in_(requested_names) for stored_name in stored_names)))
+        .where(MenuSection.restaurant_id == restaurant_id, build_name_condition(MenuSection.name, name))
         .order_by(MenuSection.position)
     )
     if section_id is None:

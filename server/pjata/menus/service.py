@@ -4,9 +4,11 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
+from pjata.core.text import LANGUAGES, LocalizedText
 from pjata.menus.models import MenuItem, MenuItemStatus, MenuSection
 from pjata.menus.schemas import MenuItemFields, MenuItemRead, MenuRead, MenuSectionRead
 from pjata.menus.validation import list_item_publish_errors
@@ -53,6 +55,13 @@ async def list_sections(session: AsyncSession, restaurant_id: UUID) -> list[Menu
 
 async def list_items(session: AsyncSession, condition: ColumnElement[bool]) -> list[MenuItem]:
     return list(await session.scalars(select(MenuItem).where(condition).order_by(MenuItem.position)))
+
+
+def build_name_condition(column: InstrumentedAttribute[LocalizedText], name: LocalizedText) -> ColumnElement[bool]:
+    """Match the rows whose `column` equals `name` in either language, ignoring case and accents."""
+    requested_names = [func.normalize_search_text(text) for text in name.values() if text]
+    stored_names = [func.normalize_search_text(column[language].astext) for language in LANGUAGES]
+    return or_(*(stored_name.in_(requested_names) for stored_name in stored_names))
 
 
 def build_section_read(section: MenuSection, items: Sequence[MenuItem]) -> MenuSectionRead:

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import MISSING, AfterValidator, AwareDatetime, Field
 
-from pjata.core.pagination import PageParams
+from pjata.core.pagination import PageParams, TimeCursor
 from pjata.core.schemas import ApiModel, PriceLek
 from pjata.core.text import LocalizedDescription, LocalizedName, LocalizedText, build_empty_text
 from pjata.media.schemas import MediaKey
@@ -109,6 +109,10 @@ class OfferState(StrEnum):
 
 class OwnedOfferParams(PageParams):
     state: OfferState | None = None
+
+
+class OfferCursor(TimeCursor):
+    time: OfferTime
 
 
 class OfferCountsRead(ApiModel):

@@ -1,6 +1,7 @@
 """An offer's status at a given time. The stored status lags by up to one worker interval, so reads derive it."""
 
 from datetime import datetime
+from typing import Protocol
 
 from sqlalchemy import ColumnElement, and_, literal_column
 
@@ -12,7 +13,20 @@ ENDED_STATUSES = (OfferStatus.EXPIRED, OfferStatus.WITHDRAWN)
 IS_PUBLISHED = Offer.status.in_([literal_column(f"'{status}'") for status in PUBLISHED_STATUSES])
 
 
-def get_effective_status(offer: Offer, now: datetime) -> OfferStatus:
+class OfferSchedule(Protocol):
+    """An `Offer`, or a result row with these columns."""
+
+    @property
+    def status(self) -> OfferStatus: ...
+
+    @property
+    def starts_at(self) -> datetime: ...
+
+    @property
+    def ends_at(self) -> datetime: ...
+
+
+def get_effective_status(offer: OfferSchedule, now: datetime) -> OfferStatus:
     if offer.status not in PUBLISHED_STATUSES:
         return offer.status
     if offer.ends_at <= now:

@@ -11,9 +11,10 @@ from pjata.menus.models import MenuItem, MenuSection
 from pjata.offers.models import Offer
 from pjata.restaurants.models import Restaurant
 from pjata.restaurants.service import get_owned_restaurant
+from pjata.scans.models import ScanJob
 from pjata.users.models import User
 
-RowT = TypeVar("RowT", MenuSection, MenuItem, Offer)
+RowT = TypeVar("RowT", MenuSection, MenuItem, Offer, ScanJob)
 
 
 async def get_owned_row(
