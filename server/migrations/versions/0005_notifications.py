@@ -30,7 +30,7 @@ def upgrade() -> None:
         "notifications",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("offer_id", sa.Uuid(), nullable=True),
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
         sa.Column("restaurant_id", sa.Uuid(), nullable=False),
         sa.Column("local_date", sa.Date(), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
@@ -39,7 +39,7 @@ def upgrade() -> None:
         sa.Column("push_attempt_count", sa.Integer(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"),
         sa.ForeignKeyConstraint(
-            ["offer_id"], ["offers.id"], name=op.f("fk_notifications_offer_id"), ondelete="SET NULL"
+            ["offer_id"], ["offers.id"], name=op.f("fk_notifications_offer_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
             ["restaurant_id"], ["restaurants.id"], name=op.f("fk_notifications_restaurant_id"), ondelete="CASCADE"

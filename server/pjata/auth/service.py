@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import uuid4
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import ColumnElement, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pjata.auth.codes import verify_code
@@ -50,15 +50,11 @@ async def refresh_tokens(session: AsyncSession, settings: Settings, encoded_toke
 
 async def revoke_tokens(session: AsyncSession, settings: Settings, body: SignOutRequest, now: datetime) -> None:
     claims = decode_token(settings, body.refresh_token, TokenAudience.REFRESH, now)
-    user_id = await session.scalar(
-        delete(RefreshToken).where(RefreshToken.id == claims.jti).returning(RefreshToken.user_id)
-    )
-    if user_id is None:
-        return
-    user_filter = User.id == user_id
+    user_filter: ColumnElement[bool] = User.id.in_(select(RefreshToken.user_id).where(RefreshToken.id == claims.jti))
     if body.push_token:
         user_filter &= User.push_token == body.push_token
     await detach_push_tokens(session, user_filter)
+    await session.execute(delete(RefreshToken).where(RefreshToken.id == claims.jti))
 
 
 async def delete_expired_refresh_tokens(session: AsyncSession, now: datetime) -> None:

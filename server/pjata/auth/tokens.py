@@ -26,16 +26,20 @@ class TokenClaims(BaseModel):
     jti: UUID | None = None
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.jwt_secret.get_secret_value(), ALGORITHM)
+
+
 def encode_token(settings: Settings, claims: TokenClaims) -> str:
     payload = {**claims.model_dump(mode="json", exclude_none=True), "exp": claims.exp}
-    return jwt.encode(payload, settings.jwt_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_signing_key(settings), ALGORITHM)
 
 
 def decode_token(settings: Settings, token: str, audience: TokenAudience, now: datetime) -> TokenClaims:
     try:
         # PyJWT would compare `exp` with the system time instead of the injected clock.
         payload = jwt.decode(
-            token, settings.jwt_secret.get_secret_value(), [ALGORITHM], audience=audience, options={"verify_exp": False}
+            token, load_signing_key(settings), [ALGORITHM], audience=audience, options={"verify_exp": False}
         )
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError(f"Invalid {audience} token") from error

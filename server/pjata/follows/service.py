@@ -16,15 +16,12 @@ from pjata.users.models import User
 
 
 async def list_follows(session: AsyncSession, user: User, origin: Coordinates | None, now: datetime) -> FollowingRead:
-    target_ids = await session.scalars(
-        select(Follow.target_id).where(Follow.user_id == user.id).order_by(Follow.created_at, Follow.id)
-    )
-    index_by_id = {target_id: index for index, target_id in enumerate(target_ids)}
-    restaurants = await list_restaurants_by_id(session, list(index_by_id), origin, now)
-    categories = [category for category in await list_categories(session) if category.id in index_by_id]
+    query = select(Follow.target_id).where(Follow.user_id == user.id).order_by(Follow.created_at, Follow.id)
+    target_ids = (await session.scalars(query)).all()
+    category_by_id = {category.id: category for category in await list_categories(session)}
     return FollowingRead(
-        restaurants=sorted(restaurants, key=lambda restaurant: index_by_id[restaurant.id]),
-        categories=sorted(categories, key=lambda category: index_by_id[category.id]),
+        restaurants=await list_restaurants_by_id(session, target_ids, origin, now),
+        categories=[category_by_id[target_id] for target_id in target_ids if target_id in category_by_id],
     )
 
 

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import func, literal, select, update
+from sqlalchemy import case, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pjata.integrations.push_gateway import MAX_BATCH_SIZE, Push, PushFailure, PushGateway
@@ -17,9 +17,8 @@ from pjata.restaurants.models import Restaurant, RestaurantStatus
 from pjata.users.models import User
 from pjata.users.push_tokens import detach_push_tokens
 
-# Longer than the gateway's timeout. The delay doubles with each attempt, up to 4 minutes.
-FIRST_RETRY_DELAY = timedelta(seconds=30)
-MAX_BACKOFF_EXPONENT = 3
+# The first delay must exceed the gateway's timeout. The last one repeats.
+RETRY_DELAYS_SECONDS = (30, 60, 120, 240)
 
 logger = structlog.get_logger()
 
@@ -34,12 +33,14 @@ async def claim_due_notifications(session: AsyncSession, now: datetime) -> set[U
         .with_for_update(skip_locked=True)
         .cte()
     )
-    backoff_factor = func.power(2, func.least(Notification.push_attempt_count, MAX_BACKOFF_EXPONENT))
+    retry_times = [now + timedelta(seconds=delay) for delay in RETRY_DELAYS_SECONDS]
     notification_ids = await session.scalars(
         update(Notification)
         .where(Notification.id == due.c.id)
         .values(
-            push_due_at=now + literal(FIRST_RETRY_DELAY) * backoff_factor,
+            push_due_at=case(
+                dict(enumerate(retry_times)), value=Notification.push_attempt_count, else_=retry_times[-1]
+            ),
             push_attempt_count=Notification.push_attempt_count + 1,
         )
         .returning(Notification.id)

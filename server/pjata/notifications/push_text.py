@@ -1,11 +1,11 @@
 """The text of a push, which matches its row in the app's inbox."""
 
+from pjata.core.prices import format_price
 from pjata.core.text import Language, LocalizedText
 from pjata.offers.discount import calculate_discount_percent
 from pjata.offers.models import Offer
 
 DISCOUNT_TITLE: LocalizedText = {"sq": "{title}, {percent}% ulje", "en": "{title}, {percent}% off"}
-THOUSANDS_SEPARATOR: LocalizedText = {"sq": ".", "en": ","}
 
 
 def format_push_title(offer: Offer, language: Language) -> str:
@@ -15,5 +15,4 @@ def format_push_title(offer: Offer, language: Language) -> str:
 
 
 def format_push_message(offer: Offer, restaurant_name: str, language: Language) -> str:
-    price = f"{offer.offer_price_lek:,}".replace(",", THOUSANDS_SEPARATOR[language])
-    return f"{restaurant_name} · {price} L"
+    return f"{restaurant_name} · {format_price(offer.offer_price_lek, language)}"

@@ -10,7 +10,6 @@ from pjata.core.errors import NotFoundError
 from pjata.core.pagination import Page, PageParams, TimeCursor, decode_cursor, split_page
 from pjata.notifications.models import Notification
 from pjata.notifications.schemas import NotificationRead
-from pjata.offers.models import Offer
 from pjata.offers.public_service import list_offers_by_id
 from pjata.restaurants.models import Restaurant, RestaurantStatus
 from pjata.users.models import User
@@ -19,7 +18,6 @@ from pjata.users.models import User
 def select_visible_notifications(user: User) -> Select[Notification]:
     return (
         select(Notification)
-        .join(Offer, Offer.id == Notification.offer_id)
         .join(Restaurant, Restaurant.id == Notification.restaurant_id)
         .where(Notification.user_id == user.id, Restaurant.status == RestaurantStatus.LIVE)
     )
@@ -35,7 +33,7 @@ async def list_notifications(
     rows = (await session.scalars(query.limit(params.limit + 1))).all()
     page_rows, next_cursor = split_page(rows, params.limit, lambda row: TimeCursor(time=row.sent_at, id=row.id))
 
-    offers = await list_offers_by_id(session, [row.offer_id for row in page_rows if row.offer_id], None, now)
+    offers = await list_offers_by_id(session, [row.offer_id for row in page_rows], None, now)
     offer_by_id = {offer.id: offer for offer in offers}
     items = [
         NotificationRead(
@@ -50,7 +48,7 @@ async def list_notifications(
         # A restaurant can be hidden between the two queries.
         if row.offer_id in offer_by_id
     ]
-    return Page(items=items, next_cursor=next_cursor)
+    return Page[NotificationRead](items=items, next_cursor=next_cursor)
 
 
 async def count_unread_notifications(session: AsyncSession, user: User) -> int:

@@ -2,13 +2,15 @@
 
 from datetime import datetime
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pjata.assistant.models import ChatMessage
 from pjata.auth.models import OneTimeCode, RefreshToken
+from pjata.core.settings import Settings
 from pjata.follows.models import Follow
 from pjata.live.events import emit_restaurant_event
+from pjata.media.service import delete_user_media
 from pjata.notifications.models import Notification
 from pjata.restaurants.models import Restaurant, RestaurantStatus
 from pjata.users.models import User
@@ -34,3 +36,18 @@ async def request_account_deletion(session: AsyncSession, user: User, now: datet
         await session.execute(delete(model).filter_by(user_id=user.id))
     await session.execute(delete(OneTimeCode).where(OneTimeCode.email == user.email))
     await unpublish_owned_restaurants(session, user, now)
+
+
+async def purge_next_account(session: AsyncSession, settings: Settings) -> bool:
+    """Delete the rows and files of one account whose deletion was requested. Return False when there is none."""
+    user = await session.scalar(
+        select(User).where(User.deletion_requested_at.is_not(None)).limit(1).with_for_update(skip_locked=True)
+    )
+    if user is None:
+        return False
+    # `Follow.target_id` has no foreign key, so the cascade does not reach these rows.
+    restaurant_ids = select(Restaurant.id).where(Restaurant.owner_id == user.id)
+    await session.execute(delete(Follow).where(Follow.target_id.in_(restaurant_ids)))
+    await delete_user_media(session, settings, user)
+    await session.delete(user)
+    return True

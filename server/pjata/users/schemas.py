@@ -1,14 +1,12 @@
 from datetime import datetime
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import MISSING, Field
 
 from pjata.core.schemas import ApiModel, Latitude, Longitude
 from pjata.core.text import Language
 from pjata.users.models import MAX_NOTIFY_RADIUS_KM, PushPlatform, Theme, UserRole
-
-OMITTED: Any = None
 
 # Printable ASCII covers APNs and FCM tokens, and keeps the value within the size of an index entry.
 PushToken = Annotated[str, Field(max_length=1000, pattern=r"^[!-~]+$")]
@@ -36,13 +34,13 @@ class UserRead(ApiModel):
 class UserUpdate(ApiModel):
     """`lastLat` and `lastLng` are sent together. A `pushToken` needs `pushPlatform`; null detaches the token."""
 
-    role: UserRole = OMITTED
-    language: Language = OMITTED
-    theme: Theme = OMITTED
-    notify_radius_km: NotifyRadiusKm = OMITTED
-    last_lat: Latitude | None = None
-    last_lng: Longitude | None = None
-    push_token: PushToken | None = None
-    push_platform: PushPlatform | None = None
-    has_accepted_terms: bool = OMITTED
-    has_ai_consent: bool = OMITTED
+    role: UserRole | MISSING = MISSING
+    language: Language | MISSING = MISSING
+    theme: Theme | MISSING = MISSING
+    notify_radius_km: NotifyRadiusKm | MISSING = MISSING
+    last_lat: Latitude | MISSING | None = MISSING
+    last_lng: Longitude | MISSING | None = MISSING
+    push_token: PushToken | MISSING | None = MISSING
+    push_platform: PushPlatform | MISSING | None = MISSING
+    has_accepted_terms: bool | MISSING = MISSING
+    has_ai_consent: bool | MISSING = MISSING

@@ -1,5 +1,6 @@
 from datetime import datetime
 
+from pydantic import MISSING
 from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -7,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pjata.core.errors import ConflictError, FieldError, FieldErrorCode, InvalidFieldsError
 from pjata.core.text import Language
 from pjata.restaurants.models import Restaurant
-from pjata.users.models import User, UserRole
+from pjata.users.models import PushPlatform, User, UserRole
 from pjata.users.push_tokens import attach_push_token, detach_push_tokens
 from pjata.users.schemas import UserUpdate
 
@@ -34,12 +35,12 @@ async def get_or_create_user(session: AsyncSession, email: str, language: Langua
 def list_missing_fields(changes: UserUpdate) -> list[str]:
     """List the fields that another field of `changes` requires."""
     missing_fields = []
-    position = changes.model_dump(include={"last_lat", "last_lng"}, exclude_unset=True, by_alias=True)
+    position = changes.model_dump(include={"last_lat", "last_lng"}, by_alias=True)
     if position and position != {"lastLat": None, "lastLng": None}:
         missing_fields += [field for field in ("lastLat", "lastLng") if position.get(field) is None]
-    if changes.push_token and not changes.push_platform:
+    if isinstance(changes.push_token, str) and not isinstance(changes.push_platform, PushPlatform):
         missing_fields.append("pushPlatform")
-    if changes.push_platform and "push_token" not in changes.model_fields_set:
+    if isinstance(changes.push_platform, PushPlatform) and changes.push_token is MISSING:
         missing_fields.append("pushToken")
     return missing_fields
 
@@ -50,12 +51,12 @@ def record_consents(user: User, changes: UserUpdate, now: datetime) -> None:
         if user.role == UserRole.OWNER:
             raise ConflictError("hasAcceptedTerms cannot be false while role=owner")
         user.terms_accepted_at = None
-    elif changes.has_accepted_terms or changes.role == UserRole.OWNER:
+    elif changes.has_accepted_terms is True or changes.role == UserRole.OWNER:
         user.terms_accepted_at = user.terms_accepted_at or now
 
     if changes.has_ai_consent is False:
         user.ai_consented_at = None
-    elif changes.has_ai_consent:
+    elif changes.has_ai_consent is True:
         user.ai_consented_at = user.ai_consented_at or now
 
 
@@ -65,11 +66,11 @@ async def update_user(session: AsyncSession, user: User, changes: UserUpdate, no
     if changes.role == UserRole.DINER and await session.scalar(select(exists().where(Restaurant.owner_id == user.id))):
         raise ConflictError(f"user_id={user.id} owns a restaurant, so role must stay owner")
 
-    if changes.push_token and changes.push_platform:
+    if isinstance(changes.push_token, str) and isinstance(changes.push_platform, PushPlatform):
         await attach_push_token(session, user, changes.push_token, changes.push_platform)
-    elif "push_token" in changes.model_fields_set:
+    elif changes.push_token is None:
         await detach_push_tokens(session, User.id == user.id)
-    for name, value in changes.model_dump(include=COPIED_FIELDS, exclude_unset=True).items():
+    for name, value in changes.model_dump(include=COPIED_FIELDS).items():
         setattr(user, name, value)
     record_consents(user, changes, now)
     return user
