@@ -1,12 +1,14 @@
 """Creates, migrates and drops the databases of development, tests and benchmarks."""
 
+import argparse
+
 import psycopg
 from alembic import command
 from alembic.config import Config
 from psycopg import sql
 from sqlalchemy import make_url
 
-from dev.settings import SERVER_DIRECTORY
+from dev.settings import SERVER_DIRECTORY, DevSettings
 
 
 def replace_database_name(database_url: str, database_name: str) -> str:
@@ -51,3 +53,14 @@ def drop_database(database_url: str) -> None:
     database_name = sql.Identifier(get_database_name(database_url))
     with connect_to_server(database_url) as connection:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(database_name))
+
+
+def main() -> None:
+    actions = {"prepare": prepare_database, "drop": drop_database}
+    parser = argparse.ArgumentParser(description="Acts on the database at DATABASE_URL.")
+    parser.add_argument("action", choices=actions)
+    actions[parser.parse_args().action](DevSettings().database_url)
+
+
+if __name__ == "__main__":
+    main()

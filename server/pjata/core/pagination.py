@@ -6,10 +6,10 @@ from typing import Annotated, Generic, TypeVar
 from uuid import UUID
 
 from fastapi import Query
-from pydantic import AwareDatetime, BaseModel, Field
+from pydantic import BaseModel, Field
 
 from pjata.core.errors import FieldError, FieldErrorCode, InvalidFieldsError
-from pjata.core.schemas import ApiModel
+from pjata.core.schemas import ApiModel, Instant
 
 ItemT = TypeVar("ItemT")
 CursorT = TypeVar("CursorT", bound=BaseModel)
@@ -29,7 +29,7 @@ PageQuery = Annotated[PageParams, Query()]
 
 
 class TimeCursor(BaseModel):
-    time: AwareDatetime
+    time: Instant
     id: UUID
 
 

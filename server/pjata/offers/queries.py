@@ -6,11 +6,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pjata.core.pagination import Page, decode_cursor, split_page
+from pjata.core.pagination import Page, TimeCursor, decode_cursor, split_page
 from pjata.menus.models import MenuItem
 from pjata.offers.discount import calculate_discount_percent
 from pjata.offers.models import Offer, OfferStatus
-from pjata.offers.schemas import OfferCountsRead, OfferCursor, OfferFields, OfferRead, OfferState, OwnedOfferParams
+from pjata.offers.schemas import OfferCountsRead, OfferFields, OfferRead, OfferState, OwnedOfferParams
 from pjata.offers.state import ENDED_STATUSES, IS_PUBLISHED, get_effective_status, is_active_at
 from pjata.restaurants.ownership import get_owned_row
 from pjata.restaurants.service import get_owned_restaurant
@@ -41,13 +41,13 @@ async def list_owned_offers(
     if params.state is not None:
         statement = statement.where(build_state_conditions(now)[params.state])
     if params.cursor is not None:
-        cursor = decode_cursor(params.cursor, OfferCursor)
+        cursor = decode_cursor(params.cursor, TimeCursor)
         sort_key, cursor_key = tuple_(sort_column, Offer.id), (cursor.time, cursor.id)
         statement = statement.where(sort_key > cursor_key if is_ascending else sort_key < cursor_key)
 
     offers = [build_offer_read(offer, photo_key, now) for offer, photo_key in await session.execute(statement)]
     items, next_cursor = split_page(
-        offers, params.limit, lambda offer: OfferCursor(time=getattr(offer, sort_column.key), id=offer.id)
+        offers, params.limit, lambda offer: TimeCursor(time=getattr(offer, sort_column.key), id=offer.id)
     )
     return Page(items=list(items), next_cursor=next_cursor)
 

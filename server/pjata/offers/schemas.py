@@ -1,29 +1,19 @@
-from datetime import UTC, datetime
+from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import MISSING, AfterValidator, AwareDatetime, Field
+from pydantic import MISSING, Field
 
-from pjata.core.pagination import PageParams, TimeCursor
-from pjata.core.schemas import ApiModel, PriceLek
+from pjata.core.pagination import PageParams
+from pjata.core.schemas import ApiModel, Instant, PriceLek
 from pjata.core.text import LocalizedDescription, LocalizedName, LocalizedText, build_empty_text
 from pjata.media.schemas import MediaKey
 from pjata.offers.models import OfferSource, OfferStatus, OfferType
 
 MAX_QUANTITY = 9999
-MIN_YEAR = 2000
-MAX_YEAR = 2099
 
 
-def normalize_time(time: datetime) -> datetime:
-    """Convert `time` to UTC, in which a difference is elapsed time. The year range prevents an overflow."""
-    if not MIN_YEAR <= time.year <= MAX_YEAR:
-        raise ValueError(f"year={time.year}; expected {MIN_YEAR} to {MAX_YEAR}")
-    return time.astimezone(UTC)
-
-
-OfferTime = Annotated[AwareDatetime, AfterValidator(normalize_time)]
 Quantity = Annotated[int, Field(gt=0, le=MAX_QUANTITY, strict=True)]
 
 
@@ -37,8 +27,8 @@ class OfferCreate(ApiModel):
     type: OfferType
     original_price_lek: PriceLek | None = None
     offer_price_lek: PriceLek
-    starts_at: OfferTime
-    ends_at: OfferTime
+    starts_at: Instant
+    ends_at: Instant
     quantity: Quantity | None = None
     is_daily_dish: bool = False
 
@@ -53,8 +43,8 @@ class OfferUpdate(ApiModel):
     type: OfferType | MISSING = MISSING
     original_price_lek: PriceLek | MISSING | None = MISSING
     offer_price_lek: PriceLek | MISSING = MISSING
-    starts_at: OfferTime | MISSING = MISSING
-    ends_at: OfferTime | MISSING = MISSING
+    starts_at: Instant | MISSING = MISSING
+    ends_at: Instant | MISSING = MISSING
     quantity: Quantity | MISSING | None = MISSING
     is_daily_dish: bool | MISSING = MISSING
 
@@ -109,10 +99,6 @@ class OfferState(StrEnum):
 
 class OwnedOfferParams(PageParams):
     state: OfferState | None = None
-
-
-class OfferCursor(TimeCursor):
-    time: OfferTime
 
 
 class OfferCountsRead(ApiModel):

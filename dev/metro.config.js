@@ -1,0 +1,6 @@
+/* global __dirname */
+const path = require("node:path");
+
+const { getDefaultConfig } = require("expo/metro-config");
+
+module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.join(__dirname, "../src")] };

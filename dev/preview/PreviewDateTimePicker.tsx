@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function PreviewDateTimePicker(): null {
+  return null;
+}

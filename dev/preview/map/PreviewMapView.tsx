@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function PreviewMapView(): null {
+  return null;
+}

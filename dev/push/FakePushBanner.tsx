@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function FakePushBanner(): null {
+  return null;
+}

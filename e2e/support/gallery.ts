@@ -1,0 +1,42 @@
+import { AxeBuilder } from "@axe-core/playwright";
+
+import { test as base, expect } from "./test";
+
+const SHEET_ANIMATION_MS = 700;
+
+export const test = base.extend({
+  /** Saves the screen as screenshots/<variant>/<name>.png, and checks it with axe. */
+  capture: ({ page }, provide, testInfo) =>
+    provide(async (name) => {
+      await page.waitForTimeout(SHEET_ANIMATION_MS);
+      const variant = testInfo.project.name.replace("gallery-", "");
+      await page.screenshot({ path: `screenshots/${variant}/${name}.png`, animations: "disabled" });
+
+      const { violations } = await new AxeBuilder({ page })
+        .setLegacyMode()
+        .withTags(["wcag2a", "wcag2aa"])
+        // These two rules concern a web page with a keyboard, not a phone app.
+        .disableRules(["meta-viewport", "scrollable-region-focusable"])
+        .analyze();
+      const problems = violations.flatMap(({ id, nodes }) =>
+        nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
+      );
+      expect.soft(problems, `Accessibility of ${name}`).toEqual([]);
+    }),
+});
+
+/** Leaves the API requests that match `urlPattern` unanswered, to show a loading state. */
+export function stallRequests(page, urlPattern) {
+  return page.route(urlPattern, (route) => (route.request().resourceType() === "xhr" ? undefined : route.fallback()));
+}
+
+/** Answers the API requests that match `urlPattern` with an error, to show an error state. */
+export function failRequests(page, urlPattern, code = "service_unavailable", status = 503) {
+  return page.route(urlPattern, (route) =>
+    route.request().resourceType() === "xhr"
+      ? route.fulfill({ status, json: { code, message: code, fieldErrors: [] } })
+      : route.fallback(),
+  );
+}
+
+export { expect };

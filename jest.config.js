@@ -1,0 +1,24 @@
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
+const ESM_PACKAGES = ["standard-navigation", "@shopify/flash-list", "supercluster", "kdbush", "@lobehub", "@gorhom"];
+
+function buildProject(platform, testMatch) {
+  const [nodeModulesPattern, ...otherPatterns] = transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/src", "<rootDir>/scripts"],
+    testMatch,
+    setupFilesAfterEnv: ["<rootDir>/src/testing/mockNativeModules.ts", "<rootDir>/src/testing/resetState.ts"],
+    transformIgnorePatterns: [nodeModulesPattern.replace("(?!(", `(?!(${ESM_PACKAGES.join("|")}|`), ...otherPatterns],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    buildProject("ios", ["**/*.test.{ts,tsx}"]),
+    // Device services are where the platforms differ.
+    buildProject("android", ["**/services/**/*.test.{ts,tsx}"]),
+  ],
+};

@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+
+import type { ColorName } from "@/constants/colors";
+import { MAX_FONT_SCALE, type TextVariant, typography } from "@/constants/typography";
+import { useTheme } from "@/contexts/ThemeContext";
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: "center" | "right";
+}
+
+export function Text({ variant = "body", color = "text", align, style, ...props }: TextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import type { assistant as en } from "../en/assistant";
+
+export const assistant: typeof en = {};

@@ -1,0 +1,3 @@
+import type { following as en } from "../en/following";
+
+export const following: typeof en = {};

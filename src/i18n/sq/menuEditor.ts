@@ -1,0 +1,3 @@
+import type { menuEditor as en } from "../en/menuEditor";
+
+export const menuEditor: typeof en = {};

@@ -1,0 +1,3 @@
+import type { offerEditor as en } from "../en/offerEditor";
+
+export const offerEditor: typeof en = {};

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { ReactNode } from "react";
+
+export function DailyDishesScreen(): ReactNode {
+  return null;
+}

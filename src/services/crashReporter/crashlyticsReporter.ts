@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { CrashReporter } from "./types";
+
+export function createCrashlyticsReporter(): CrashReporter {
+  return { recordError: () => undefined };
+}

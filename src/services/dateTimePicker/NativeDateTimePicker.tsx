@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function NativeDateTimePicker(): null {
+  return null;
+}

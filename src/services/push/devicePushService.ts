@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { PushService } from "./types";
+
+export function createDevicePushService(): PushService {
+  return {};
+}

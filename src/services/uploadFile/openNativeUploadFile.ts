@@ -1,0 +1,4 @@
+// SCAFFOLD
+import type { OpenUploadFile } from "./types";
+
+export const openNativeUploadFile: OpenUploadFile = () => Promise.reject(new Error("SCAFFOLD"));

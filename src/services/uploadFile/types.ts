@@ -1,0 +1,2 @@
+// SCAFFOLD
+export type OpenUploadFile = (uri: string) => Promise<{ formPart: Blob; sizeBytes: number }>;

@@ -1,0 +1,33 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { notifyManager, onlineManager, timeoutManager } from "@tanstack/react-query";
+import { act, configure } from "@testing-library/react-native";
+
+import { useAuthStore } from "@/stores/authStore";
+import { useConfirmationStore } from "@/stores/confirmationStore";
+import { useLocationStore } from "@/stores/locationStore";
+import { usePreferencesStore } from "@/stores/preferencesStore";
+import { useToastStore } from "@/stores/toastStore";
+import { synchronizeClock } from "@/utils/clock";
+
+import { resetApiMock } from "./apiMock";
+import { NOW } from "./factories";
+
+const STORES = [useAuthStore, useConfirmationStore, useLocationStore, usePreferencesStore, useToastStore];
+
+configure({ asyncUtilTimeout: 10_000 });
+notifyManager.setNotifyFunction((notify) => act(notify));
+// Cache expiry timers would keep the Jest process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+beforeEach(async () => {
+  for (const store of STORES) store.setState(store.getInitialState(), true);
+  await AsyncStorage.clear();
+  onlineManager.setOnline(true);
+  synchronizeClock(NOW);
+  resetApiMock();
+});
