@@ -1,3 +1,37 @@
 import type { search as en } from "../en/search";
 
-export const search: typeof en = {};
+export const search: typeof en = {
+  placeholder: { dish: "Kërko një gatim", restaurant: "Kërko një restorant" },
+  clearText: "Fshi tekstin",
+  targetLabel: "Kërko për",
+  targets: { dish: "Gatime", restaurant: "Restorante" },
+  recent: { title: "Kërkimet e fundit", clear: "Fshi", clearLabel: "Fshi kërkimet e fundit" },
+  sections: { offers: "Në ofertë", menuItems: "Në menu" },
+  views: { map: "Harta", list: "Lista" },
+  filters: {
+    title: "Filtrat",
+    reset: "Pastro",
+    distance: "Largësia",
+    offerType: "Lloji i ofertës",
+    allTypes: "Të gjitha",
+    price: "Çmimi",
+    maxPrice: "Çmimi deri në",
+    anyPrice: "Pa kufi",
+    upTo: "Deri në {{price}}",
+    category: "Kategoria",
+    categories: "Kategoritë",
+    categoryCount_one: "{{count}} kategori",
+    categoryCount_other: "{{count}} kategori",
+    openNow: "Hapur tani",
+    apply: "Shfaq rezultatet",
+    clear: "Hiq filtrat",
+  },
+  empty: {
+    title: "Asgjë brenda {{radius}} km",
+    widen: "Mund të ketë diçka pak më larg.",
+    widenForText: "Nuk gjetëm “{{text}}” kaq afër. Provo pak më larg.",
+    widest: "Provo një fjalë tjetër, më pak filtra ose një qytet tjetër.",
+    searchOtherTarget: { dish: "Kërko te restorantet", restaurant: "Kërko te gatimet" },
+    chooseCity: "Zgjidh një qytet",
+  },
+};
