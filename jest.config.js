@@ -15,7 +15,8 @@ function buildProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first test of a file also transforms the modules that it loads.
+  testTimeout: 180_000,
   projects: [
     buildProject("ios", ["**/*.test.{ts,tsx}"]),
     // Device services are where the platforms differ.

@@ -1,20 +1,9 @@
-import { execSync } from "node:child_process";
-
 import { defineConfig } from "@playwright/test";
 
 import { ORIGIN } from "./e2e/support/geography";
+import { findChromium } from "./scripts/findChromium";
 
 const PREVIEW_PORT = 8091;
-
-function findChromium(): string {
-  return (
-    process.env.CHROMIUM_PATH ??
-    execSync(
-      "command -v chromium || command -v chromium-browser || command -v google-chrome || { echo 'Install Chromium or set CHROMIUM_PATH' >&2; exit 1; }",
-      { encoding: "utf8" },
-    ).trim()
-  );
-}
 
 const GALLERY_VARIANTS = {
   "en-light": { language: "en", colorScheme: "light" },

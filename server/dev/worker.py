@@ -1,7 +1,9 @@
 """Development worker and beat in one process: `python -m dev.worker`."""
 
+from threading import Thread
+
 import psycopg
-from celery.beat import EmbeddedService
+from celery.beat import Scheduler, Service
 
 from dev.integrations import build_dev_integrations
 from dev.settings import DevSettings
@@ -21,7 +23,7 @@ def main() -> None:
     queues = ",".join({definition.queue for definition in TASK_DEFINITIONS})
     # Beat and the worker would race to create the transport's tables.
     celery_app.control.purge()
-    EmbeddedService(celery_app, thread=True, scheduler_cls="celery.beat:Scheduler").start()
+    Thread(target=Service(celery_app, scheduler_cls=Scheduler).start, daemon=True).start()
     celery_app.worker_main(["--quiet", "worker", "--pool=threads", "--concurrency=4", f"--queues={queues}"])
 
 

@@ -37,6 +37,8 @@ export async function renderApp({ user = null, route = null, isOnboarded = true,
   if (isOnboarded) setDeviceOrigin(TIRANA.coordinates);
 
   render(<App services={services} />);
+  // Startup and the first screen load their modules synchronously, which must not count against a query's timeout.
+  await act(async () => {});
   await waitFor(() => expect(screen.queryAllByRole(/button|tab/)).not.toHaveLength(0));
   if (route) await navigateTo(...route);
   return services;

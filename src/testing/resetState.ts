@@ -14,7 +14,7 @@ import { NOW } from "./factories";
 
 const STORES = [useAuthStore, useConfirmationStore, useLocationStore, usePreferencesStore, useToastStore];
 
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 20_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
 // Cache expiry timers would keep the Jest process alive.
 timeoutManager.setTimeoutProvider({

@@ -36,6 +36,7 @@ export function getWeekdayIndex(instant: Instant): number {
 
 /** Returns the instant at which the wall clock shows `clockTime` ("HH:mm"), `dayOffset` days after `day`. */
 export function resolveClockTime(day: Instant, clockTime: string, dayOffset = 0): Date {
+  if (clockTime === "24:00") return resolveClockTime(day, "00:00", dayOffset + 1);
   const date = format(addDays(toZonedTime(day, TIME_ZONE), dayOffset), "yyyy-MM-dd");
   return fromZonedTime(`${date}T${clockTime}`, TIME_ZONE);
 }
