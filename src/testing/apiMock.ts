@@ -11,7 +11,8 @@ export function resetApiMock() {
   apiMock.reset();
   apiMock.onGet("/categories").reply(200, [PIZZA, GRILL]);
   apiMock.onGet("/geocode/reverse").reply(200, { label: "Blloku, Tiranë", address: null, isOutsideCoverage: false });
-  apiMock.onGet("/me/restaurants").reply(200, []);
+  apiMock.onGet("/notifications/unread-count").reply(200, { unreadCount: 0 });
+  for (const path of ["/geocode", "/map-pins", "/me/restaurants"]) apiMock.onGet(path).reply(200, []);
   for (const path of ["/offers", "/restaurants", "/menu-items"]) apiMock.onGet(path).reply(200, buildPage());
 }
 

@@ -2,6 +2,9 @@ import "react-native-gesture-handler/jestSetup";
 
 import { setUpTests } from "react-native-reanimated";
 
+import "./FakeWebSocket";
+import { resetLocationMock } from "./locationMock";
+
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"));
 jest.mock(
@@ -14,6 +17,7 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+jest.mock("expo-location", () => jest.requireActual("./locationMock").locationMock);
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
@@ -30,3 +34,4 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 }));
 
 setUpTests();
+beforeEach(resetLocationMock);

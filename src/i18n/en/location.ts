@@ -1,1 +1,35 @@
-export const location = {};
+export const location = {
+  currentLocation: "Your location",
+  outsideAlbania: "Outside Albania",
+  withinRadius: "Within {{radius}} km",
+  withinRadiusOfCentre: "{{radius}} km from the centre",
+  change: "Change location or distance",
+  useMyLocation: "Use my location",
+  chooseCity: "Choose a city",
+  chooseAnotherCity: "Choose another city",
+  browseTirana: "Browse Tirana",
+  failures: {
+    denied: "Pjata isn’t allowed to use your location.",
+    unavailable: "We couldn’t find you. Check that your phone’s location is on.",
+  },
+  sheet: {
+    title: "Where should we look?",
+    fromDevice: "Distances are measured from where you are",
+    fromCentre: "Distances are measured from the centre",
+    changeCity: "Change",
+    radius: "Distance",
+  },
+  revoked: {
+    title: "Location is off",
+    message: "Distances are from where you last were. Turn it on or choose a city.",
+  },
+  picker: {
+    message: "Or pick a city, and we’ll measure distances from the centre.",
+    search: "Search for a city or town",
+    clear: "Clear the search",
+    mainCities: "Main cities",
+    results: "Results",
+    empty: { title: "No such place found", message: "Check the spelling, or try the nearest town in Albania." },
+    showMainCities: "Show the main cities",
+  },
+};

@@ -1,3 +1,40 @@
 import type { location as en } from "../en/location";
 
-export const location: typeof en = {};
+export const location: typeof en = {
+  currentLocation: "Vendndodhja jote",
+  outsideAlbania: "Jashtë Shqipërisë",
+  withinRadius: "Brenda {{radius}} km",
+  withinRadiusOfCentre: "{{radius}} km nga qendra",
+  change: "Ndrysho vendndodhjen ose largësinë",
+  useMyLocation: "Përdor vendndodhjen time",
+  chooseCity: "Zgjidh një qytet",
+  chooseAnotherCity: "Zgjidh një qytet tjetër",
+  browseTirana: "Shiko Tiranën",
+  failures: {
+    denied: "Pjata nuk ka leje të përdorë vendndodhjen tënde.",
+    unavailable: "Nuk të gjetëm dot. Kontrollo nëse vendndodhja e telefonit është aktive.",
+  },
+  sheet: {
+    title: "Ku të kërkojmë?",
+    fromDevice: "Largësitë maten nga vendi ku je",
+    fromCentre: "Largësitë maten nga qendra",
+    changeCity: "Ndrysho",
+    radius: "Largësia",
+  },
+  revoked: {
+    title: "Vendndodhja është e fikur",
+    message: "Largësitë maten nga vendi ku ishe së fundi. Aktivizoje ose zgjidh një qytet.",
+  },
+  picker: {
+    message: "Ose zgjidh një qytet dhe largësitë do t’i masim nga qendra.",
+    search: "Kërko një qytet",
+    clear: "Pastro kërkimin",
+    mainCities: "Qytetet kryesore",
+    results: "Rezultatet",
+    empty: {
+      title: "Nuk e gjetëm këtë vend",
+      message: "Kontrollo si e ke shkruar, ose provo qytetin më të afërt në Shqipëri.",
+    },
+    showMainCities: "Shfaq qytetet kryesore",
+  },
+};
