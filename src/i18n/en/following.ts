@@ -1,1 +1,26 @@
-export const following = {};
+export const following = {
+  title: "Following",
+  follow: "Follow",
+  isFollowed: "Following",
+  unfollow: "Unfollow",
+  followName: "Follow {{name}}",
+  unfollowName: "Unfollow {{name}}",
+  followed: "You’re following {{name}}",
+  unfollowed: "You unfollowed {{name}}",
+  restaurants: "Restaurants",
+  categories: "Categories",
+  suggestions: "Follow more",
+  firstSuggestions: "Start with a category",
+  notificationRadius: "Alerts within {{radius}} km",
+  searchCategory: "See what’s near you",
+  swipeHint: "Swipe left on a row to unfollow.",
+  findRestaurants: "Find restaurants",
+  empty: {
+    title: "You’re not following anything yet",
+    message: "Follow restaurants or kinds of food to hear about their new offers near you.",
+  },
+  guest: {
+    title: "Keep your favourites close",
+    message: "Sign in to follow restaurants and kinds of food, and hear about their new offers first.",
+  },
+};
