@@ -1,0 +1,85 @@
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from "@tanstack/react-query";
+
+import { createOrUpdate } from "@/api/createOrUpdate";
+import {
+  createRestaurant,
+  listOwnedRestaurants,
+  type OwnedRestaurant,
+  publishRestaurant,
+  unpublishRestaurant,
+  updateRestaurant,
+} from "@/api/ownedRestaurants";
+import { queryScopes } from "@/api/queryClient";
+import type { Schemas } from "@/api/types";
+import { pickChangedFields } from "@/utils/pickChangedFields";
+
+import { useUserQuery } from "./user";
+
+const RESTAURANTS_KEY = [...queryScopes.owner, "restaurants"];
+
+export type RestaurantFields = Omit<Schemas["RestaurantCreate"], "id">;
+
+interface RestaurantSave {
+  id: string;
+  fields: RestaurantFields;
+  /** The fields when the editor opened. Absent for a new restaurant. */
+  initialFields?: RestaurantFields;
+}
+
+type RestaurantMutation<Variables> = UseMutationResult<OwnedRestaurant, Error, Variables>;
+
+/** Has no data unless the user is an owner. */
+export function useOwnedRestaurantsQuery(): UseQueryResult<OwnedRestaurant[]> {
+  const isOwner = useUserQuery().data?.role === "owner";
+  return useQuery({ queryKey: RESTAURANTS_KEY, queryFn: listOwnedRestaurants, enabled: isOwner });
+}
+
+export function useOwnedRestaurant(restaurantId: string | undefined): OwnedRestaurant | undefined {
+  return useOwnedRestaurantsQuery().data?.find(({ id }) => id === restaurantId);
+}
+
+function useRestaurantMutation<Variables>(
+  mutationFn: (variables: Variables) => Promise<OwnedRestaurant>,
+): RestaurantMutation<Variables> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess(saved) {
+      queryClient.setQueryData<OwnedRestaurant[]>(RESTAURANTS_KEY, (restaurants = []) =>
+        restaurants.some(({ id }) => id === saved.id)
+          ? restaurants.map((restaurant) => (restaurant.id === saved.id ? saved : restaurant))
+          : [...restaurants, saved],
+      );
+    },
+    // A request that timed out may still have been applied.
+    onSettled() {
+      void queryClient.invalidateQueries({ queryKey: RESTAURANTS_KEY });
+      void queryClient.invalidateQueries({ queryKey: queryScopes.discovery });
+    },
+  });
+}
+
+export function useSaveRestaurantMutation(): RestaurantMutation<RestaurantSave> {
+  return useRestaurantMutation(({ id, fields, initialFields }) =>
+    initialFields
+      ? updateRestaurant(id, pickChangedFields(initialFields, fields))
+      : createOrUpdate(
+          () => createRestaurant({ id, ...fields }),
+          () => updateRestaurant(id, fields),
+        ),
+  );
+}
+
+export function usePublishRestaurantMutation(): RestaurantMutation<string> {
+  return useRestaurantMutation(publishRestaurant);
+}
+
+export function useUnpublishRestaurantMutation(): RestaurantMutation<string> {
+  return useRestaurantMutation(unpublishRestaurant);
+}
