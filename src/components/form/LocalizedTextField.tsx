@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
 import { Text } from "@/components/ui/Text";
 import { TextField, type TextFieldProps } from "@/components/ui/TextField";
+import { spacing } from "@/constants/layout";
 import { MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH } from "@/constants/limits";
 import { useTranslateTextMutation } from "@/hooks/translation";
 import { useRequestAiConsent } from "@/hooks/useAiConsent";
