@@ -9,7 +9,7 @@ from PIL import Image, ImageChops, ImageFilter
 
 from pjata.integrations.ocr.geometry import Box, merge_boxes
 
-FOREGROUND_THRESHOLD = 90
+FOREGROUND_THRESHOLD = 60
 MIN_GLYPH_HEIGHT = 11
 
 
@@ -53,7 +53,7 @@ def get_glyph_height(components: list[Component]) -> float:
 
 
 def erase_non_text(foreground: Image.Image, components: list[Component], glyph_height: float) -> Image.Image:
-    glyphs = [component for component in components if is_glyph(component.box, glyph_height)]
+    glyphs = list_glyphs(components, glyph_height)
     marks = [component for component in components if is_mark(component.box, glyph_height)]
     glyph_mask = draw_mask(foreground.size, glyphs)
     text_marks = [mark for mark in marks if is_within_text(mark.box, glyph_mask, glyph_height)]
@@ -62,12 +62,28 @@ def erase_non_text(foreground: Image.Image, components: list[Component], glyph_h
     return ImageChops.darker(foreground, text_mask.point(lambda value: 255 if value else 0))
 
 
-def is_glyph(box: Box, glyph_height: float) -> bool:
+def list_glyphs(components: list[Component], glyph_height: float) -> list[Component]:
+    """A glyph has a neighbor of similar height on its line, unless blur has merged its whole word."""
+    candidates = [component for component in components if has_glyph_size(component.box, glyph_height)]
+    lefts, tops, rights, bottoms = np.reshape([component.box for component in candidates], (-1, 4)).T
+
+    def is_glyph(box: Box) -> bool:
+        is_adjacent = (lefts < box.right + 1.5 * box.height) & (rights > box.left - 1.5 * box.height)
+        overlaps = np.minimum(bottoms, box.bottom) - np.maximum(tops, box.top)
+        is_aligned = overlaps > 0.4 * np.maximum(bottoms - tops, box.height)
+        is_merged_word = 0.7 * glyph_height < box.height < 2 * glyph_height and box.width > 1.2 * box.height
+        # The count includes `box` itself.
+        return is_merged_word or int(np.count_nonzero(is_adjacent & is_aligned)) > 1
+
+    return [component for component in candidates if is_glyph(component.box)]
+
+
+def has_glyph_size(box: Box, glyph_height: float) -> bool:
     return 0.45 * glyph_height <= box.height <= 5 * glyph_height and box.width <= 15 * glyph_height
 
 
 def is_mark(box: Box, glyph_height: float) -> bool:
-    return box.height < 0.45 * glyph_height and box.width <= 2 * glyph_height
+    return box.height < 0.7 * glyph_height and box.width <= 2 * glyph_height
 
 
 def is_within_text(mark: Box, glyph_mask: Image.Image, glyph_height: float) -> bool:

@@ -1,18 +1,14 @@
 """Groups the lines of a single column into sections, items and descriptions."""
 
-import re
 from dataclasses import dataclass, field
 from enum import Enum, auto
 from itertools import pairwise
-from statistics import median
+from statistics import median_low
 
 from pjata.integrations.ocr.geometry import Word
-from pjata.integrations.ocr.lines import Line, parse_line
+from pjata.integrations.ocr.lines import Line, has_certain_price, parse_lines
 from pjata.integrations.ocr.prices import SEPARATORS, SIZE_PATTERN, Price
 from pjata.integrations.scan_results import RecognizedItem
-
-MIN_TEXT_CONFIDENCE = 40
-TEXT_PATTERN = re.compile(r"[^\W\d]\w")
 
 
 class LineRole(Enum):
@@ -47,18 +43,14 @@ class Section:
 
 def parse_menu(word_lines: list[list[Word]]) -> list[RecognizedItem]:
     """Return no items for a page without any price, which is not a menu."""
-    lines = [line for line in map(parse_line, word_lines) if line.prices or is_legible(line)]
-    if not any(line.prices for line in lines):
+    lines = parse_lines(word_lines)
+    if not any(map(has_certain_price, lines)):
         return []
     return [item for section in group_lines(lines) for entry in section.entries for item in build_items(section, entry)]
 
 
-def is_legible(line: Line) -> bool:
-    return line.confidence >= MIN_TEXT_CONFIDENCE and has_text(line)
-
-
 def has_text(line: Line) -> bool:
-    return bool(TEXT_PATTERN.search(line.text))
+    return any(character.isalpha() for character in line.text)
 
 
 def group_lines(lines: list[Line]) -> list[Section]:
@@ -81,17 +73,15 @@ def group_lines(lines: list[Line]) -> list[Section]:
 
 
 def measure_name_style(lines: list[Line], gaps: list[int]) -> NameStyle:
-    """Measure the nearest capitalized line at or above each price."""
-    name_indexes = []
-    name_index = 0
-    for index, line in enumerate(lines):
-        if has_text(line) and not line.text[0].islower():
-            name_index = index
-        if line.prices:
-            name_indexes.append(name_index if name_index not in name_indexes else index)
+    """The largest text between one price and the next is a name or, less often, a heading."""
+    price_indexes = [index for index, line in enumerate(lines) if line.prices]
+    name_indexes = [
+        max(range(start + 1, end + 1), key=lambda index: (has_text(lines[index]), lines[index].font_size))
+        for start, end in pairwise(price_indexes)
+    ] or price_indexes
     return NameStyle(
-        font_size=median(lines[index].font_size for index in name_indexes),
-        gap_above=median(gaps[index] for index in name_indexes),
+        font_size=median_low(lines[index].font_size for index in name_indexes),
+        gap_above=median_low(gaps[index] for index in name_indexes),
         is_uppercase=sum(lines[index].text.isupper() for index in name_indexes) > len(name_indexes) / 2,
     )
 

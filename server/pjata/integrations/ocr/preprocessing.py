@@ -10,6 +10,8 @@ WORKING_SIZE = (2400, 2400)
 BACKGROUND_REDUCTION = 12
 # Smaller differences from the background, in grey levels, are paper texture or sensor noise.
 MIN_CONTRAST = 50
+# The fractions of the local contrast that map to pure background and to pure foreground.
+CONTRAST_RANGE = (0.12, 0.85)
 MAX_SKEW_DEGREES = 12
 TARGET_GLYPH_HEIGHT = 26
 MAX_UPSCALE_FACTOR = 2
@@ -34,7 +36,7 @@ def extract_foreground(grayscale: Image.Image) -> Image.Image:
     peaks = difference.reduce(2).filter(ImageFilter.MaxFilter(5)).resize(background.size, Resampling.NEAREST)
     contrast = peaks.filter(ImageFilter.MaxFilter(7)).resize(grayscale.size, Resampling.BILINEAR)
     ratio = np.asarray(difference, np.float32) / np.maximum(np.asarray(contrast), MIN_CONTRAST)
-    return Image.fromarray(np.interp(ratio, (0.2, 0.9), (0, 255)).astype(np.uint8))
+    return Image.fromarray(np.interp(ratio, CONTRAST_RANGE, (0, 255)).astype(np.uint8))
 
 
 def estimate_slope(foreground: Image.Image) -> float:

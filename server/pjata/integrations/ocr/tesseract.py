@@ -5,16 +5,18 @@ from collections import defaultdict
 from enum import IntEnum
 
 import pytesseract
-from PIL import Image
+from PIL import Image, ImageOps
 
 from pjata.integrations.ocr.columns import list_regions
 from pjata.integrations.ocr.geometry import Box, Word
 from pjata.integrations.ocr.layout import parse_menu
 from pjata.integrations.ocr.preprocessing import preprocess_image
+from pjata.integrations.ocr.words import confirm_numbers
 from pjata.integrations.scan_results import RecognizedItem, ScanError, ScanErrorCode
 
 LANGUAGES = ("sqi", "eng")
 PASS_TIMEOUT_SECONDS = 45
+REGION_GAP = 24
 
 # Tesseract's OpenMP threads busy-wait, which makes it many times slower on a machine with other load.
 os.environ["OMP_THREAD_LIMIT"] = "1"
@@ -41,17 +43,19 @@ def recognize_menu(image: Image.Image) -> list[RecognizedItem]:
     page = preprocess_image(image)
     words = [word for line in recognize_lines(page, SegmentationMode.SPARSE_TEXT) for word in line]
     column = stack_regions(page, list_regions(words, Box(0, 0, *page.size)))
-    return parse_menu(recognize_lines(column, SegmentationMode.SINGLE_BLOCK))
+    return parse_menu(confirm_numbers(recognize_lines(column, SegmentationMode.SINGLE_BLOCK), words))
 
 
 def stack_regions(page: Image.Image, regions: list[Box]) -> Image.Image:
-    size = (max(region.width for region in regions), sum(region.height for region in regions))
-    column = Image.new("L", size, "white")
+    """Blank margins are trimmed, because the parser takes a line below a large gap for a heading."""
+    images = [page.crop(region) for region in regions]
+    images = [image.crop(bounds) for image in images if (bounds := ImageOps.invert(image).getbbox())]
+    column = Image.new("L", (page.width, sum(image.height + REGION_GAP for image in images)), "white")
     top = 0
-    for region in regions:
-        column.paste(page.crop(region), (0, top))
-        top += region.height
-    return column
+    for image in images:
+        column.paste(image, (0, top))
+        top += image.height + REGION_GAP
+    return ImageOps.expand(column, REGION_GAP, "white")
 
 
 def recognize_lines(image: Image.Image, mode: SegmentationMode) -> list[list[Word]]:
@@ -59,7 +63,8 @@ def recognize_lines(image: Image.Image, mode: SegmentationMode) -> list[list[Wor
         table = pytesseract.image_to_data(
             image,
             lang="+".join(LANGUAGES),
-            config=f"--psm {mode} --dpi 300",
+            # The English model has no ë and reads it as é. Without é, the Albanian reading scores higher.
+            config=f"--psm {mode} --dpi 300 -c tessedit_char_blacklist=é",
             output_type=pytesseract.Output.DICT,
             timeout=PASS_TIMEOUT_SECONDS,
         )

@@ -1,0 +1,81 @@
+"""Cleans and joins the words of one recognized line."""
+
+import re
+from collections import Counter
+from dataclasses import replace
+from itertools import pairwise
+from statistics import mean, median_low
+
+from pjata.integrations.ocr.geometry import Word
+from pjata.integrations.ocr.prices import WIDE_GAP
+
+MIN_PHRASE_CONFIDENCE = 70
+LETTERS_PATTERN = re.compile(r"[^\W\d]{3,}")
+# Characters that look alike, in contexts that leave only one reading. The Albanian model has no "w" and no "/".
+CORRECTIONS = {
+    r"(?<=[1-9])O(?=[\dO]*L?\b)": "0",
+    r"(?<=\d)( ?)m[iI1]l?\b": r"\1ml",
+    r"(?<=[A-ZËÇ] )\|(?= [A-ZËÇ])": "I",
+    r"(?<=\d0)( ?L ?| )(?:[Il)] (?=\d\d)|[17] (?=\d{4}))": r"\1 / ",
+    r"(?<=\d0)( ?L)[17] (?=\d\d)": r"\1 / ",
+    r"vv": "w",
+    r"V[Vv]": "W",
+}
+
+
+def confirm_numbers(word_lines: list[list[Word]], first_pass_words: list[Word]) -> list[list[Word]]:
+    """Give full confidence to each number that the first pass read at least as often.
+
+    Tesseract's own confidence also counts the spaces, so it is often low for a correctly read "450 L".
+    """
+    counts = Counter(get_digits(word) for words in word_lines for word in words)
+    first_pass_counts = Counter(map(get_digits, first_pass_words))
+    confirmed_numbers = {digits for digits in counts if digits and first_pass_counts[digits] >= counts[digits]}
+    return [
+        [replace(word, confidence=100) if get_digits(word) in confirmed_numbers else word for word in words]
+        for words in word_lines
+    ]
+
+
+def get_digits(word: Word) -> str:
+    return re.sub(r"\D", "", word.text)
+
+
+def split_phrases(words: list[Word]) -> list[list[Word]]:
+    """Split at each gap that is too wide for a space."""
+    max_space_width = 1.3 * median_low(word.box.height for word in words)
+    phrases = [words[:1]]
+    for previous, word in pairwise(words):
+        if word.box.left - previous.box.right > max_space_width:
+            phrases.append([])
+        phrases[-1].append(word)
+    return phrases
+
+
+def remove_noise(phrases: list[list[Word]]) -> list[list[Word]]:
+    """Drop what Tesseract reads into a picture beside the text. Numbers after the main phrase can be prices."""
+    main_index = phrases.index(max(phrases, key=score_phrase))
+    return [
+        phrase
+        for index, phrase in enumerate(phrases)
+        if index == main_index or is_confident_text(phrase) or (index > main_index and has_number(phrase))
+    ]
+
+
+def score_phrase(phrase: list[Word]) -> float:
+    return sum(len(letters) * word.confidence for word in phrase for letters in LETTERS_PATTERN.findall(word.text))
+
+
+def is_confident_text(phrase: list[Word]) -> bool:
+    return score_phrase(phrase) > 0 and mean(word.confidence for word in phrase) >= MIN_PHRASE_CONFIDENCE
+
+
+def has_number(phrase: list[Word]) -> bool:
+    return bool(re.search(r"\d[.,]?[\dO]|\d ?(?:[lL]|kg|EUR)\b|€", join_phrases([phrase])))
+
+
+def join_phrases(phrases: list[list[Word]]) -> str:
+    text = WIDE_GAP.join(" ".join(word.text for word in phrase) for phrase in phrases)
+    for pattern, replacement in CORRECTIONS.items():
+        text = re.sub(pattern, replacement, text)
+    return text
