@@ -1,3 +1,85 @@
 import type { dashboard as en } from "../en/dashboard";
 
-export const dashboard: typeof en = {};
+export const dashboard: typeof en = {
+  title: "Restorantet e mia",
+  newOffer: "Ofertë e re",
+  homeCard: {
+    live: "Ofertat dhe menuja",
+    draft: "I fshehur nga klientët",
+    suspended: "I pezulluar",
+    missing: "Pastaj publiko ofertën e parë",
+  },
+  noRestaurant: {
+    title: "Vendose restorantin në hartë",
+    message: "Shto emrin dhe adresën, që klientët pranë teje të shohin ofertat dhe menunë.",
+    action: "Shto restorantin tënd",
+  },
+  restaurant: {
+    switch: "Ndërro restorantin: {{name}}",
+    add: "Shto një restorant tjetër",
+    edit: "Ndrysho restorantin",
+    view: "Shiko faqen si klient",
+    status: { live: "Publik", draft: "I fshehur", suspended: "I pezulluar" },
+    followerCount_one: "{{count}} ndjekës",
+    followerCount_other: "{{count}} ndjekës",
+    menuItemCount_one: "{{count}} gatim",
+    menuItemCount_other: "{{count}} gatime",
+  },
+  suspended: {
+    title: "Ky restorant është pezulluar",
+    message: "Klientët nuk e shohin dhe nuk mund të publikosh oferta.",
+    reason: "Arsyeja: {{reason}}",
+    action: "Na kontakto",
+  },
+  unpublished: {
+    title: "Ky restorant është i fshehur",
+    message: "Klientët nuk shohin as restorantin, as ofertat e tij.",
+    action: "Publiko restorantin",
+    done: "Klientët e shohin sërish restorantin tënd.",
+  },
+  quickActions: { menu: "Menuja", scan: "Skano" },
+  statesLabel: "Ofertat",
+  states: { active: "Aktive", scheduled: "Planifikuar", draft: "Drafte", ended: "Mbaruar" },
+  empty: {
+    active: { title: "Asnjë ofertë aktive", message: "Publiko një ofertë dhe klientët pranë teje e shohin menjëherë." },
+    scheduled: {
+      title: "Asnjë ofertë e planifikuar",
+      message: "Cakto një orë të mëvonshme dhe oferta publikohet vetë.",
+    },
+    draft: { title: "Asnjë draft", message: "Ruaje si draft një ofertë të papërfunduar dhe do ta gjesh këtu." },
+    ended: {
+      title: "Ende asnjë ofertë e mbaruar",
+      message: "Kur mbaron një ofertë, mund ta publikosh sërish nga këtu.",
+    },
+  },
+  offer: {
+    actionLabel: "{{action}}: {{title}}",
+    unlimited: "Pa kufi sasie",
+    soldCount: "Shitur {{sold}} nga {{total}}",
+    soldOut: "U shit e gjitha",
+    withdrawn: "E tërhequr",
+    recordSale: "Shita një",
+    duplicate: "Publiko sërish",
+    editCopy: "Ndrysho dhe publiko sërish",
+    view: "Shikoje si klient",
+  },
+  lastSale: {
+    title: "Ishte porcioni i fundit?",
+    message: "Oferta “{{title}}” do të mbarojë tani. Mund ta publikosh sërish më vonë.",
+    confirm: "Po, u shit e gjitha",
+    done: "U shit e gjitha. Të lumtë!",
+  },
+  withdraw: {
+    title: "Ta tërheqësh këtë ofertë?",
+    message: "Klientët nuk do ta shohin ofertën “{{title}}”. Mund ta publikosh sërish më vonë.",
+    confirm: "Tërhiq ofertën",
+    action: "Tërhiq",
+    done: "Oferta u tërhoq.",
+  },
+  deleteDraft: {
+    title: "Ta fshish këtë draft?",
+    message: "Drafti “{{title}}” do të fshihet përgjithmonë.",
+    confirm: "Fshi draftin",
+    done: "Drafti u fshi.",
+  },
+};
