@@ -13,6 +13,8 @@ import { useOfferTiming } from "@/hooks/useOfferTiming";
 import { useOpenOffer } from "@/hooks/useOpenOffer";
 import { formatDiscount, joinDetails } from "@/utils/format";
 
+export const COUPON_HEIGHT = 76;
+
 const NOTCH_SIZE = 14;
 
 interface OfferCouponsProps {
@@ -70,7 +72,7 @@ const useStyles = createStylesHook((colors) => ({
   coupons: { flexGrow: 1, gap: spacing.md },
   coupon: {
     width: 272,
-    minHeight: 76,
+    minHeight: COUPON_HEIGHT,
     flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",

@@ -1,7 +1,6 @@
 export const map = {
   withOffers: "With offers",
   myLocation: "My location",
-  locationUnavailable: "We couldn’t find your location. Check that it’s turned on.",
   viewMenu: "View menu",
   restaurantCount_one: "{{count}} restaurant",
   restaurantCount_other: "{{count}} restaurants",
@@ -11,7 +10,13 @@ export const map = {
     loading: "Looking for restaurants…",
     empty: "No restaurants in this area",
     noMatches: "Nothing here matches",
+    failed: "Restaurants didn’t load",
+    offline: "This area will load when you’re back online",
     zoomOut: "Zoom out",
   },
-  detailsOffline: "Offers and hours will load when you’re back online.",
+  details: {
+    offline: "Offers and hours will load when you’re back online.",
+    failed: "Offers and hours didn’t load.",
+    unavailable: "This restaurant is no longer on Pjata.",
+  },
 };

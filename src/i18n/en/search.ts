@@ -4,7 +4,7 @@ export const search = {
   targetLabel: "Search for",
   targets: { dish: "Dishes", restaurant: "Restaurants" },
   recent: { title: "Recent searches", clear: "Clear", clearLabel: "Clear recent searches" },
-  sections: { offers: "On offer", menuItems: "On menus" },
+  sections: { offer: "On offer", menuItem: "On menus", restaurant: "Nearest first" },
   views: { map: "Map", list: "List" },
   filters: {
     title: "Filters",
@@ -26,8 +26,7 @@ export const search = {
   },
   empty: {
     title: "Nothing within {{radius}} km",
-    widen: "There may be something a little further away.",
-    widenForText: "We found no “{{text}}” this close. Try a little further away.",
+    widen: "Try a wider radius. It may be just a little further away.",
     widest: "Try another word, fewer filters or another city.",
     searchOtherTarget: { dish: "Search restaurants instead", restaurant: "Search dishes instead" },
     chooseCity: "Choose a city",

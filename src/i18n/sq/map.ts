@@ -3,7 +3,6 @@ import type { map as en } from "../en/map";
 export const map: typeof en = {
   withOffers: "Me oferta",
   myLocation: "Vendndodhja ime",
-  locationUnavailable: "Nuk e gjetëm dot vendndodhjen tënde. Kontrollo nëse është aktive.",
   viewMenu: "Shiko menunë",
   restaurantCount_one: "{{count}} restorant",
   restaurantCount_other: "{{count}} restorante",
@@ -13,7 +12,13 @@ export const map: typeof en = {
     loading: "Po kërkojmë restorante…",
     empty: "Nuk ka restorante këtu",
     noMatches: "Asnjë rezultat këtu",
+    failed: "Restorantet nuk u ngarkuan",
+    offline: "Kjo zonë do të ngarkohet sapo të kesh internet",
     zoomOut: "Zgjero zonën",
   },
-  detailsOffline: "Ofertat dhe orari do të ngarkohen sapo të lidhesh me internetin.",
+  details: {
+    offline: "Ofertat dhe orari do të ngarkohen sapo të kesh internet.",
+    failed: "Ofertat dhe orari nuk u ngarkuan.",
+    unavailable: "Ky restorant nuk është më në Pjata.",
+  },
 };

@@ -6,7 +6,7 @@ export const search: typeof en = {
   targetLabel: "Kërko për",
   targets: { dish: "Gatime", restaurant: "Restorante" },
   recent: { title: "Kërkimet e fundit", clear: "Fshi", clearLabel: "Fshi kërkimet e fundit" },
-  sections: { offers: "Në ofertë", menuItems: "Në menu" },
+  sections: { offer: "Në ofertë", menuItem: "Në menu", restaurant: "Sipas largësisë" },
   views: { map: "Harta", list: "Lista" },
   filters: {
     title: "Filtrat",
@@ -28,8 +28,7 @@ export const search: typeof en = {
   },
   empty: {
     title: "Asgjë brenda {{radius}} km",
-    widen: "Mund të ketë diçka pak më larg.",
-    widenForText: "Nuk gjetëm “{{text}}” kaq afër. Provo pak më larg.",
+    widen: "Provo një rreze më të gjerë. Mund ta gjesh pak më larg.",
     widest: "Provo një fjalë tjetër, më pak filtra ose një qytet tjetër.",
     searchOtherTarget: { dish: "Kërko te restorantet", restaurant: "Kërko te gatimet" },
     chooseCity: "Zgjidh një qytet",

@@ -3,8 +3,6 @@ import type { Coordinates } from "@/constants/geography";
 
 import type { MapBounds, MapCamera, MapViewport } from "./types";
 
-export const MIN_ZOOM = 6;
-export const MAX_ZOOM = 19;
 export const TILE_SIZE = 256;
 
 export interface MapSize {
