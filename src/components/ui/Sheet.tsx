@@ -22,6 +22,8 @@ export interface SheetProps {
   title: string;
   /** Keeps `title` for screen readers only. */
   isTitleHidden?: boolean;
+  /** False leaves vertical drags to the content, such as a picker wheel. */
+  isContentDraggable?: boolean;
   /** Shown beside the title. */
   action?: ReactNode;
   /** Rendered in a portal at the root, so outside the screen's own contexts. */
@@ -29,7 +31,15 @@ export interface SheetProps {
 }
 
 /** A modal bottom sheet that fits its content and scrolls when the content is taller than the screen. */
-export function Sheet({ isOpen, onClose, title, isTitleHidden, action, children }: SheetProps): ReactNode {
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  isTitleHidden,
+  isContentDraggable = true,
+  action,
+  children,
+}: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -67,6 +77,7 @@ export function Sheet({ isOpen, onClose, title, isTitleHidden, action, children 
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      enableContentPanningGesture={isContentDraggable}
       stackBehavior="push"
       topInset={insets.top}
       maxDynamicContentSize={height - insets.top - spacing.xl}
