@@ -76,12 +76,18 @@ export function useMenuItemsQuery(
   return useNearbyListQuery("menuItems", listMenuItems, params, options);
 }
 
+/** Keeps a detail on screen while it reloads for a new origin. */
+function keepAcrossOrigins<Detail extends { id: string }>(id: string): (previous?: Detail) => Detail | undefined {
+  return (previous) => (previous?.id === id ? previous : undefined);
+}
+
 export function useOfferQuery(offerId: string): UseQueryResult<OfferDetail> {
   const origin = useOrigin();
   return useQuery({
     ...useScreenQueryOptions(),
     queryKey: [...queryScopes.discovery, "offer", offerId, origin],
     queryFn: ({ signal }) => getOffer(offerId, origin, signal),
+    placeholderData: keepAcrossOrigins<OfferDetail>(offerId),
   });
 }
 
@@ -91,6 +97,7 @@ export function useRestaurantQuery(restaurantId: string): UseQueryResult<Restaur
     ...useScreenQueryOptions(),
     queryKey: [...queryScopes.discovery, "restaurant", restaurantId, origin],
     queryFn: ({ signal }) => getRestaurant(restaurantId, origin, signal),
+    placeholderData: keepAcrossOrigins<RestaurantDetail>(restaurantId),
   });
 }
 

@@ -11,9 +11,12 @@ export function resetApiMock() {
   apiMock.reset();
   apiMock.onGet("/categories").reply(200, [PIZZA, GRILL]);
   apiMock.onGet("/geocode/reverse").reply(200, { label: "Blloku, Tiranë", address: null, isOutsideCoverage: false });
+  apiMock.onGet("/follows").reply(200, { restaurants: [], categories: [] });
   apiMock.onGet("/notifications/unread-count").reply(200, { unreadCount: 0 });
   for (const path of ["/geocode", "/map-pins", "/me/restaurants"]) apiMock.onGet(path).reply(200, []);
-  for (const path of ["/offers", "/restaurants", "/menu-items"]) apiMock.onGet(path).reply(200, buildPage());
+  for (const path of ["/offers", "/restaurants", "/menu-items", "/notifications"]) {
+    apiMock.onGet(path).reply(200, buildPage());
+  }
 }
 
 /** Returns the JSON bodies that the app sent to `url` with `method`, oldest first. */

@@ -1,1 +1,35 @@
-export const home = {};
+export const home = {
+  following: "Following",
+  notifications: "Notifications",
+  unreadNotifications_one: "Notifications, {{count}} unread",
+  unreadNotifications_other: "Notifications, {{count}} unread",
+  greetings: {
+    breakfast: "What’s for breakfast?",
+    lunch: "What’s for lunch?",
+    dinner: "What’s for dinner?",
+    lateNight: "Fancy a late bite?",
+  },
+  categories: "Categories",
+  nearbyOffers: "Offers near you",
+  localityOffers: "Offers near the centre",
+  openMap: "See the offers on the map",
+  nearbyMenuItems: "On menus nearby",
+  nearbyRestaurants: "Restaurants nearby",
+  seeAllOf: "See all: {{section}}",
+  allRestaurants: { title: "All restaurants nearby", message: "Browse their menus, closest first" },
+  ownerInvitation: { title: "Run a restaurant?", message: "List your place and post the first offer here" },
+  refreshFailed: { title: "Couldn’t refresh", message: "Showing offers from {{time}}." },
+  empty: {
+    title: "No offers nearby",
+    categoryTitle: "No {{category}} offers nearby",
+    message: "Nothing within {{radius}} km right now. Try looking a little further.",
+    maxRadiusMessage: "Nothing within {{radius}} km right now. Check back later, or try another city.",
+    clearCategory: "Show all categories",
+    dailyDishes: "No Daily Dish nearby",
+    menuItems: "No menus nearby",
+  },
+  outsideCoverage: {
+    title: "Pjata works in Albania",
+    message: "You seem to be somewhere else. Have a look at what’s cooking in Tirana.",
+  },
+};

@@ -14,14 +14,14 @@ export const location = {
   },
   sheet: {
     title: "Where should we look?",
-    fromDevice: "Distances are measured from where you are",
-    fromCentre: "Distances are measured from the centre",
+    fromDevice: "Distances from where you are",
+    fromCentre: "Distances from the centre",
     changeCity: "Change",
     radius: "Distance",
   },
   revoked: {
     title: "Location is off",
-    message: "Distances are from where you last were. Turn it on or choose a city.",
+    message: "Using your last known position.",
   },
   picker: {
     message: "Or pick a city, and we’ll measure distances from the centre.",

@@ -16,14 +16,14 @@ export const location: typeof en = {
   },
   sheet: {
     title: "Ku të kërkojmë?",
-    fromDevice: "Largësitë maten nga vendi ku je",
-    fromCentre: "Largësitë maten nga qendra",
+    fromDevice: "Largësitë nga vendi ku je",
+    fromCentre: "Largësitë nga qendra",
     changeCity: "Ndrysho",
     radius: "Largësia",
   },
   revoked: {
     title: "Vendndodhja është e fikur",
-    message: "Largësitë maten nga vendi ku ishe së fundi. Aktivizoje ose zgjidh një qytet.",
+    message: "Po përdorim vendin ku ishe së fundi.",
   },
   picker: {
     message: "Ose zgjidh një qytet dhe largësitë do t’i masim nga qendra.",
