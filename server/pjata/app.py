@@ -33,6 +33,7 @@ from pjata.menus.router import router as menus_router
 from pjata.notifications.router import router as notifications_router
 from pjata.offers.public_router import router as public_offers_router
 from pjata.offers.router import router as offers_router
+from pjata.pages.rendering import render_error_page
 from pjata.pages.router import router as pages_router
 from pjata.reports.router import router as reports_router
 from pjata.restaurants.public_router import router as public_restaurants_router
@@ -106,7 +107,7 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
     )
     app.state.context = context
-    register_error_handlers(app)
+    register_error_handlers(app, render_error_page)
     for router in ROUTERS:
         app.include_router(router)
     app.mount("/static", StaticFiles(packages=[("pjata.pages", "static")]))

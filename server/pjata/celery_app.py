@@ -33,7 +33,12 @@ TASK_DEFINITIONS = [
 def create_celery_app(settings: Settings, integrations: Integrations) -> Celery:
     load_metadata()
     celery_app = Celery("pjata", broker=settings.broker_url)
-    celery_app.conf.update(task_default_queue=DEFAULT_QUEUE, task_ignore_result=True, worker_prefetch_multiplier=1)
+    celery_app.conf.update(
+        task_default_queue=DEFAULT_QUEUE,
+        task_routes={definition.name: {"queue": definition.queue} for definition in TASK_DEFINITIONS},
+        task_ignore_result=True,
+        worker_prefetch_multiplier=1,
+    )
     for definition in TASK_DEFINITIONS:
         register_task(celery_app, definition, settings, integrations)
     return celery_app
@@ -42,9 +47,7 @@ def create_celery_app(settings: Settings, integrations: Integrations) -> Celery:
 def register_task(
     celery_app: Celery, definition: TaskDefinition, settings: Settings, integrations: Integrations
 ) -> None:
-    @celery_app.task(
-        name=definition.name, queue=definition.queue, time_limit=definition.time_limit_seconds, shared=False
-    )
+    @celery_app.task(name=definition.name, time_limit=definition.time_limit_seconds, shared=False)
     def run_async_task(*arguments: str) -> None:
         # Never unbound, so that Celery's log line for a failure names the task.
         structlog.contextvars.bind_contextvars(task=definition.name)

@@ -2,7 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Form, Query, Response, status
-from fastapi.responses import RedirectResponse
+from fastapi.responses import HTMLResponse, RedirectResponse
 
 from pjata.admin import queries, service
 from pjata.admin.dependencies import AdminEmail, Renderer, get_admin_email
@@ -12,9 +12,8 @@ from pjata.admin.schemas import PageNumber, RestaurantSearchParams, SuspensionFo
 from pjata.core.dependencies import Now, Session
 from pjata.core.errors import ConflictError, InvalidFieldsError
 from pjata.pages.forms import FormValues, validate_form
-from pjata.pages.rendering import PageRoute
 
-router = APIRouter(route_class=PageRoute, dependencies=[Depends(get_admin_email)])
+router = APIRouter(default_response_class=HTMLResponse, dependencies=[Depends(get_admin_email)])
 
 ReportIds = Annotated[list[UUID], Form()]
 

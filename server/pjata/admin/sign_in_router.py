@@ -1,5 +1,5 @@
 from fastapi import APIRouter, BackgroundTasks, Request, Response, status
-from fastapi.responses import RedirectResponse
+from fastapi.responses import HTMLResponse, RedirectResponse
 
 from pjata.admin import sessions
 from pjata.admin.dependencies import SESSION_COOKIE, SIGN_IN_PATH, render_admin_page, set_secure_cookie
@@ -9,9 +9,8 @@ from pjata.core.errors import ApiError
 from pjata.core.rate_limits import consume_rate_limit
 from pjata.pages.forms import CodeForm, EmailForm, FormValues, validate_form
 from pjata.pages.localization import get_language
-from pjata.pages.rendering import PageRoute
 
-router = APIRouter(route_class=PageRoute)
+router = APIRouter(default_response_class=HTMLResponse)
 
 
 @router.get("/admin/sign-in")

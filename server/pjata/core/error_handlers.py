@@ -1,9 +1,11 @@
-"""Converts every exception to an `ErrorResponse`."""
+"""Converts every exception to an `ErrorResponse`, or to an error page when the route serves HTML."""
+
+from collections.abc import Callable
 
 import structlog
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
+from fastapi.responses import HTMLResponse, JSONResponse
 from pydantic_core import ErrorDetails
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -57,10 +59,13 @@ def build_field_error(detail: ErrorDetails) -> FieldError:
     )
 
 
+def get_sqlstate(exception: Exception) -> str:
+    return getattr(exception.__cause__, "sqlstate", None) or ""
+
+
 def is_transient_failure(exception: Exception) -> bool:
     if isinstance(exception, DBAPIError):
-        sqlstate = getattr(exception.orig, "sqlstate", None) or ""
-        return exception.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
+        return exception.connection_invalidated or get_sqlstate(exception).startswith(TRANSIENT_SQLSTATE_CLASSES)
     # asyncpg raises a plain OSError when a connection is refused, reset or times out.
     return isinstance(exception, PoolTimeoutError | OSError)
 
@@ -77,13 +82,9 @@ def convert_exception(exception: Exception) -> ApiError:
         error.headers = dict(exception.headers or {})
         return error
     if is_transient_failure(exception):
-        logger.error("storage_unavailable", exc_info=exception)
+        logger.error("storage_unavailable", error_type=type(exception).__name__, sqlstate=get_sqlstate(exception))
         return UnavailableError("The database or the media directory is unavailable")
     raise exception
-
-
-async def handle_exception(_request: Request, exception: Exception) -> JSONResponse:
-    return build_error_response(convert_exception(exception))
 
 
 async def handle_unexpected_exception(request: Request, _exception: Exception) -> JSONResponse:
@@ -93,7 +94,12 @@ async def handle_unexpected_exception(request: Request, _exception: Exception) -
     return build_error_response(error)
 
 
-def register_error_handlers(app: FastAPI) -> None:
+def register_error_handlers(app: FastAPI, render_error_page: Callable[[Request, ApiError], Response]) -> None:
+    async def handle_exception(request: Request, exception: Exception) -> Response:
+        error = convert_exception(exception)
+        is_html_route = getattr(request.scope.get("route"), "response_class", None) is HTMLResponse
+        return render_error_page(request, error) if is_html_route else build_error_response(error)
+
     for exception_type in HANDLED_EXCEPTIONS:
         app.add_exception_handler(exception_type, handle_exception)
     app.add_exception_handler(Exception, handle_unexpected_exception)

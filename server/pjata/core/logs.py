@@ -4,6 +4,7 @@ import logging
 import re
 import sys
 import traceback
+from typing import TextIO
 
 import structlog
 from structlog.typing import EventDict, ExcInfo, Processor, WrappedLogger
@@ -52,7 +53,7 @@ def format_exception_chain(exc_info: ExcInfo) -> str:
     return "\n".join(lines)
 
 
-def configure_logging() -> None:
+def configure_logging(stream: TextIO = sys.stdout) -> None:
     processors: list[Processor] = [
         redact_event,
         structlog.contextvars.merge_contextvars,
@@ -64,10 +65,10 @@ def configure_logging() -> None:
     structlog.configure(
         processors=processors,
         wrapper_class=structlog.make_filtering_bound_logger(logging.INFO),
-        logger_factory=structlog.WriteLoggerFactory(),
+        logger_factory=structlog.WriteLoggerFactory(stream),
     )
 
-    handler = logging.StreamHandler(sys.stdout)
+    handler = logging.StreamHandler(stream)
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(
             foreign_pre_chain=[structlog.stdlib.add_logger_name, omit_exception_arguments],

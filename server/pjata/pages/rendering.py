@@ -1,14 +1,11 @@
 """HTML responses for the public pages and the back office."""
 
-from collections.abc import Callable, Coroutine
 from datetime import timedelta
 
 from fastapi import Request, Response
 from fastapi.responses import HTMLResponse
-from fastapi.routing import APIRoute
 from jinja2 import Environment, PackageLoader, PrefixLoader, StrictUndefined
 
-from pjata.core.error_handlers import HANDLED_EXCEPTIONS, convert_exception
 from pjata.core.errors import ApiError
 from pjata.core.prices import format_price
 from pjata.pages.localization import CATALOGS, LANGUAGE_COOKIE, format_time, format_time_range, get_language
@@ -57,16 +54,5 @@ def render_page(request: Request, template_name: str, error: ApiError | None = N
     return response
 
 
-class PageRoute(APIRoute):
-    """A route whose errors are HTML pages instead of JSON."""
-
-    def get_route_handler(self) -> Callable[[Request], Coroutine[None, None, Response]]:
-        handle_request = super().get_route_handler()
-
-        async def handle_page_request(request: Request) -> Response:
-            try:
-                return await handle_request(request)
-            except HANDLED_EXCEPTIONS as exception:
-                return render_page(request, "pages/error.html", convert_exception(exception))
-
-        return handle_page_request
+def render_error_page(request: Request, error: ApiError) -> Response:
+    return render_page(request, "pages/error.html", error)

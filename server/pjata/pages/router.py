@@ -1,4 +1,5 @@
 from fastapi import APIRouter, Request, Response
+from fastapi.responses import HTMLResponse
 
 from pjata.auth.codes import send_code
 from pjata.auth.dependencies import ClientIp
@@ -8,9 +9,9 @@ from pjata.core.errors import ApiError
 from pjata.pages import service
 from pjata.pages.forms import CodeForm, EmailForm, FormValues, validate_form
 from pjata.pages.localization import get_language
-from pjata.pages.rendering import PageRoute, render_page
+from pjata.pages.rendering import render_page
 
-router = APIRouter(route_class=PageRoute, include_in_schema=False)
+router = APIRouter(default_response_class=HTMLResponse, include_in_schema=False)
 
 
 @router.get("/privacy")
