@@ -18,6 +18,7 @@ import {
 import { queryScopes } from "@/api/queryClient";
 import type { Schemas } from "@/api/types";
 import { pickChangedFields } from "@/utils/pickChangedFields";
+import { upsertById } from "@/utils/upsertById";
 
 import { useUserQuery } from "./user";
 
@@ -52,9 +53,7 @@ function useRestaurantMutation<Variables>(
     mutationFn,
     onSuccess(saved) {
       queryClient.setQueryData<OwnedRestaurant[]>(RESTAURANTS_KEY, (restaurants = []) =>
-        restaurants.some(({ id }) => id === saved.id)
-          ? restaurants.map((restaurant) => (restaurant.id === saved.id ? saved : restaurant))
-          : [...restaurants, saved],
+        upsertById(restaurants, saved),
       );
     },
     // A request that timed out may still have been applied.

@@ -25,3 +25,12 @@ export function listMenuItemErrors(
 ): FieldError[] {
   return listFieldErrors(MenuItemModel, values, action);
 }
+
+/** An item needs a section, and publishing it also publishes that section's name. */
+export function listSectionChoiceErrors(
+  section: { name: LocalizedText } | undefined,
+  action: SubmitAction,
+): FieldError[] {
+  if (!section) return [{ field: "sectionId", code: "required" }];
+  return listMenuSectionErrors(section, action).length > 0 ? [{ field: "sectionId", code: "invalid" }] : [];
+}

@@ -14,12 +14,18 @@ import { Screen } from "./Screen";
 import { ScreenFooter } from "./ScreenFooter";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
 
+// What stays visible under the focused field.
+const FIELD_ACTIONS_HEIGHT = 64;
+const SUGGESTIONS_HEIGHT = 150;
+
 interface FormScreenProps extends Omit<ScreenHeaderProps, "isGrouped"> {
   children: ReactNode;
   /** The pinned buttons. */
   footer?: ReactNode;
   /** Each increment scrolls to the first field that shows an error. */
   failedSubmitCount?: number;
+  /** Keeps the first suggestions under the focused field above the keyboard too. */
+  hasSuggestions?: boolean;
 }
 
 function measureOffset(view: View, container: View): Promise<number> {
@@ -27,7 +33,13 @@ function measureOffset(view: View, container: View): Promise<number> {
 }
 
 /** A scrolling form that keeps the focused field and the footer above the keyboard. */
-export function FormScreen({ children, footer, failedSubmitCount = 0, ...headerProps }: FormScreenProps): ReactNode {
+export function FormScreen({
+  children,
+  footer,
+  failedSubmitCount = 0,
+  hasSuggestions,
+  ...headerProps
+}: FormScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
@@ -47,7 +59,7 @@ export function FormScreen({ children, footer, failedSubmitCount = 0, ...headerP
       <ScreenHeader {...headerProps} />
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={footerHeight + spacing.xl}
+        bottomOffset={footerHeight + (hasSuggestions ? SUGGESTIONS_HEIGHT : FIELD_ACTIONS_HEIGHT)}
         keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} collapsable={false} style={styles.content}>

@@ -1,3 +1,54 @@
 import type { restaurantEditor as en } from "../en/restaurantEditor";
 
-export const restaurantEditor: typeof en = {};
+export const restaurantEditor: typeof en = {
+  title: "Restoranti yt",
+  newTitle: "Restorant i ri",
+  create: "Publiko restorantin",
+  created: "Restoranti yt u publikua",
+  saved: "Ndryshimet u ruajtën",
+  name: "Emri",
+  categories: "Kategoritë",
+  categoryRequired: "Zgjidh të paktën një kategori.",
+  phone: "Telefoni (me dëshirë)",
+  description: "Përshkrimi (me dëshirë)",
+  address: {
+    label: "Adresa",
+    placeholder: "Rruga, numri dhe qyteti",
+    noMatch: "Nuk e gjetëm këtë adresë. Lëre siç e shkrove dhe vendose vetë shënuesin.",
+  },
+  pin: {
+    title: "Vendos shënuesin",
+    instruction: "Lëvize hartën derisa shënuesi të jetë te hyrja jote.",
+    set: "Vendos shënuesin",
+    move: "Lëviz shënuesin",
+    keep: "Lëre këtu",
+    confirm: "Përdor këtë vend",
+    useDevicePosition: "Jam te restoranti",
+    required: "Konfirmo shënuesin, që klientët të të gjejnë.",
+  },
+  hours: {
+    label: "Orari",
+    add: "Shto orarin",
+    addHint: "Me dëshirë. Klientët shohin kur je hapur.",
+    remove: "Hiq orarin",
+    closed: "Mbyllur",
+    allClosed: "Me të gjitha ditët mbyllur, klientët nuk shohin orar.",
+    openOn: "{{day}}: hapur",
+    opens: "Hapet",
+    closes: "Mbyllet",
+    overnight: "Mbyllet të nesërmen në {{time}}.",
+    addShift: "Turn i dytë",
+    copyToAllDays: "Njësoj për çdo ditë",
+  },
+  visibility: {
+    label: "I dukshëm për klientët",
+    live: "Klientët e gjejnë restorantin, menunë dhe ofertat e tua.",
+    draft: "I fshehur, bashkë me menunë dhe ofertat.",
+    suspended: "I pezulluar nga Pjata. Të dhënat mund t’i ndryshosh ende.",
+    unpublishTitle: "Ta fshehim këtë restorant?",
+    unpublishMessage:
+      "Klientët nuk do ta shohin restorantin, menunë apo ofertat derisa ta publikosh sërish. Asgjë nuk fshihet.",
+    unpublish: "Mbaje të fshehur",
+    unpublished: "Restoranti yt është i fshehur",
+  },
+};
