@@ -5,14 +5,26 @@ import { act, configure } from "@testing-library/react-native";
 import { useAuthStore } from "@/stores/authStore";
 import { useConfirmationStore } from "@/stores/confirmationStore";
 import { useLocationStore } from "@/stores/locationStore";
+import { useOwnerStore } from "@/stores/ownerStore";
 import { usePreferencesStore } from "@/stores/preferencesStore";
+import { useRecentSearchesStore } from "@/stores/recentSearchesStore";
+import { useSearchStore } from "@/stores/searchStore";
 import { useToastStore } from "@/stores/toastStore";
 import { synchronizeClock } from "@/utils/clock";
 
 import { resetApiMock } from "./apiMock";
 import { NOW } from "./factories";
 
-const STORES = [useAuthStore, useConfirmationStore, useLocationStore, usePreferencesStore, useToastStore];
+const STORES = [
+  useAuthStore,
+  useConfirmationStore,
+  useLocationStore,
+  useOwnerStore,
+  usePreferencesStore,
+  useRecentSearchesStore,
+  useSearchStore,
+  useToastStore,
+];
 
 configure({ asyncUtilTimeout: 20_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
