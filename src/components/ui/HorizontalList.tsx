@@ -1,10 +1,14 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
 
 import { SCREEN_MARGIN, spacing } from "@/constants/layout";
 
 /** A short row of chips or cards that scrolls from screen edge to screen edge. */
-export function HorizontalList({ style, contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+export function HorizontalList({
+  style,
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
   return (
     <ScrollView
       horizontal
