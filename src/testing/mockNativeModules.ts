@@ -18,6 +18,8 @@ jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
 jest.mock("expo-location", () => jest.requireActual("./locationMock").locationMock);
+jest.mock("expo-image-picker", () => jest.requireActual("./photoMock").imagePickerMock);
+jest.mock("expo-image-manipulator", () => jest.requireActual("./photoMock").imageManipulatorMock);
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,

@@ -14,6 +14,7 @@ import { synchronizeClock } from "@/utils/clock";
 
 import { resetApiMock } from "./apiMock";
 import { NOW } from "./factories";
+import { resetPhotoMock } from "./photoMock";
 
 const STORES = [
   useAuthStore,
@@ -42,4 +43,5 @@ beforeEach(async () => {
   onlineManager.setOnline(true);
   synchronizeClock(NOW);
   resetApiMock();
+  resetPhotoMock();
 });
