@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import {
   keepPreviousData,
+  type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
@@ -26,6 +27,11 @@ import { OFFLINE_CACHE_TIME_MS } from "@/api/queryPersistence";
 import type { QueryOf } from "@/api/request";
 import { useOrigin } from "@/stores/locationStore";
 
+interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
 interface ListOptions {
   enabled?: boolean;
   /** Keeps the previous rows on screen while those for new params load. */
@@ -39,11 +45,11 @@ function useScreenQueryOptions(): { subscribed: boolean; gcTime: number } {
 
 function useNearbyListQuery<Params extends { q?: string }, Item>(
   resource: string,
-  listPage: (params: Params, signal: AbortSignal) => Promise<{ items: Item[]; nextCursor: string | null }>,
+  listPage: (params: Params, signal: AbortSignal) => Promise<Page<Item>>,
   params: Params,
   { enabled = true, keepsPreviousData }: ListOptions = {},
 ): UseInfiniteQueryResult<Item[]> {
-  return useInfiniteQuery({
+  return useInfiniteQuery<Page<Item>, Error, Item[], QueryKey, string | null>({
     ...cursorPaging,
     ...useScreenQueryOptions(),
     queryKey: [...queryScopes.discovery, resource, params],
@@ -76,18 +82,14 @@ export function useMenuItemsQuery(
   return useNearbyListQuery("menuItems", listMenuItems, params, options);
 }
 
-/** Keeps a detail on screen while it reloads for a new origin. */
-function keepAcrossOrigins<Detail extends { id: string }>(id: string): (previous?: Detail) => Detail | undefined {
-  return (previous) => (previous?.id === id ? previous : undefined);
-}
-
+// A detail stays on screen while it reloads for a new origin.
 export function useOfferQuery(offerId: string): UseQueryResult<OfferDetail> {
   const origin = useOrigin();
   return useQuery({
     ...useScreenQueryOptions(),
     queryKey: [...queryScopes.discovery, "offer", offerId, origin],
     queryFn: ({ signal }) => getOffer(offerId, origin, signal),
-    placeholderData: keepAcrossOrigins<OfferDetail>(offerId),
+    placeholderData: (previous) => (previous?.id === offerId ? previous : undefined),
   });
 }
 
@@ -97,7 +99,7 @@ export function useRestaurantQuery(restaurantId: string): UseQueryResult<Restaur
     ...useScreenQueryOptions(),
     queryKey: [...queryScopes.discovery, "restaurant", restaurantId, origin],
     queryFn: ({ signal }) => getRestaurant(restaurantId, origin, signal),
-    placeholderData: keepAcrossOrigins<RestaurantDetail>(restaurantId),
+    placeholderData: (previous) => (previous?.id === restaurantId ? previous : undefined),
   });
 }
 

@@ -17,7 +17,7 @@ export const home = {
   nearbyRestaurants: "Restaurants nearby",
   seeAllOf: "See all: {{section}}",
   allRestaurants: { title: "All restaurants nearby", message: "Browse their menus, closest first" },
-  ownerInvitation: { title: "Run a restaurant?", message: "List your place and post the first offer here" },
+  ownerInvitation: { title: "Run a restaurant?", message: "List it and post your first offer" },
   refreshFailed: { title: "Couldn’t refresh", message: "Showing offers from {{time}}." },
   empty: {
     title: "No offers nearby",

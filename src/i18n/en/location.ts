@@ -29,7 +29,7 @@ export const location = {
     clear: "Clear the search",
     mainCities: "Main cities",
     results: "Results",
-    empty: { title: "No such place found", message: "Check the spelling, or try the nearest town in Albania." },
+    empty: { title: "No such city found", message: "Type just the name of a city or town in Albania." },
     showMainCities: "Show the main cities",
   },
 };

@@ -19,7 +19,7 @@ export const home: typeof en = {
   nearbyRestaurants: "Restorante pranë",
   seeAllOf: "Shiko të gjitha: {{section}}",
   allRestaurants: { title: "Të gjitha restorantet pranë", message: "Shfleto menutë, duke nisur nga më i afërti" },
-  ownerInvitation: { title: "Ke një restorant?", message: "Regjistroje dhe publiko ofertën e parë këtu" },
+  ownerInvitation: { title: "Ke një restorant?", message: "Regjistroje dhe publiko ofertën e parë" },
   refreshFailed: { title: "Nuk u rifreskua dot", message: "Ofertat janë të orës {{time}}." },
   empty: {
     title: "Nuk ka oferta pranë",

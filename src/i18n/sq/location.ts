@@ -32,8 +32,8 @@ export const location: typeof en = {
     mainCities: "Qytetet kryesore",
     results: "Rezultatet",
     empty: {
-      title: "Nuk e gjetëm këtë vend",
-      message: "Kontrollo si e ke shkruar, ose provo qytetin më të afërt në Shqipëri.",
+      title: "Nuk e gjetëm këtë qytet",
+      message: "Shkruaj vetëm emrin e një qyteti në Shqipëri.",
     },
     showMainCities: "Shfaq qytetet kryesore",
   },

@@ -56,7 +56,7 @@ export function DailyDishBanner({ offer, style }: DailyDishBannerProps): ReactNo
           <Text variant="caption" color="onDarkMuted" numberOfLines={1} style={styles.restaurantName}>
             {restaurant.name}
           </Text>
-          <Text variant="caption" color="onDarkMuted">
+          <Text variant="caption" color="onDarkMuted" style={styles.distance}>
             {` · ${joinDetails(formatDistance(offer.distanceKm), imageKey && inlineText)}`}
           </Text>
         </View>
@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
   title: { marginTop: spacing.sm, fontSize: 20, lineHeight: 25 },
   details: { flexDirection: "row" },
   restaurantName: { flexShrink: 1 },
+  distance: { flexShrink: 0 },
   halo: {
     position: "absolute",
     left: "55%",

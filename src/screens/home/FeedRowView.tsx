@@ -38,13 +38,13 @@ export function FeedRowView({ row, ...headerProps }: { row: FeedRow } & HomeHead
     case "empty":
       return <EmptyFeed isCompact={row.isCompact} categoryId={categoryId} onCategoryChange={onCategoryChange} />;
     case "dailyDishes":
-      return <DailyDishCarousel offers={row.offers} categoryId={categoryId} />;
+      return <DailyDishCarousel key={categoryId} offers={row.offers} categoryId={categoryId} />;
     case "offersTitle":
       return <OffersSectionHeader />;
     case "offer":
       return <FeedOfferCard offer={row.offer} arrivedAt={row.arrivedAt} />;
     case "menuItems":
-      return <MenuItemStrip menuItems={row.menuItems} categoryId={categoryId} />;
+      return <MenuItemStrip key={categoryId} menuItems={row.menuItems} categoryId={categoryId} />;
     case "restaurants":
       return <NearbyRestaurants restaurants={row.restaurants} />;
     case "restaurantsLink":

@@ -29,6 +29,11 @@ export function HomeScreen(): ReactNode {
 
   const headerProps = { categoryId, onCategoryChange: setCategoryId, onLocationPress: () => setIsSheetOpen(true) };
 
+  // Lists for different params share only the header's key. FlashList would scroll to keep a shared row in place.
+  function getScopedRowKey(row: FeedRow): string {
+    return row.type === "header" ? row.type : JSON.stringify([params, getRowKey(row)]);
+  }
+
   return (
     <Screen offersUpdatedAt={feed.offersQuery.dataUpdatedAt}>
       <View style={styles.feed}>
@@ -37,7 +42,7 @@ export function HomeScreen(): ReactNode {
           query={feed.offersQuery}
           onRefresh={feed.refetch}
           data={feed.rows}
-          keyExtractor={getRowKey}
+          keyExtractor={getScopedRowKey}
           getItemType={(row) => row.type}
           renderItem={({ item }) => (
             <FeedRowView row={item} feed={feed} onCollapseOffsetChange={setCollapseOffset} {...headerProps} />

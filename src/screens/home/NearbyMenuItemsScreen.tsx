@@ -1,13 +1,11 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { NearbyMenuItemRow } from "@/components/NearbyMenuItemRow";
 import { ListSkeleton } from "@/components/ui/ListSkeleton";
-import { SCREEN_MARGIN } from "@/constants/layout";
 import { useMenuItemsQuery } from "@/hooks/discovery";
 
+import { GroupedMenuItemRow } from "./GroupedMenuItemRow";
 import { NearbyListLayout } from "./NearbyListLayout";
 import { useNearbyParams } from "./useNearbyParams";
 
@@ -23,16 +21,10 @@ export function NearbyMenuItemsScreen({ route }: StaticScreenProps<{ categoryId?
       categoryId={categoryId}
       query={query}
       items={query.data}
-      renderItem={({ item }) => (
-        <View style={styles.row}>
-          <NearbyMenuItemRow menuItem={item} />
-        </View>
+      renderItem={({ item, index }) => (
+        <GroupedMenuItemRow menuItem={item} startsGroup={item.restaurantId !== query.data?.[index - 1]?.restaurantId} />
       )}
       skeleton={<ListSkeleton rowCount={8} />}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { paddingHorizontal: SCREEN_MARGIN },
-});

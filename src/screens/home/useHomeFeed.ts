@@ -40,6 +40,9 @@ export function useHomeFeed(params: NearbyParams): HomeFeed {
   // The skeleton stays until the queries that decide the top of the layout have answered, so that nothing jumps.
   const layoutQueries = isEmpty ? [menuItemsQuery, restaurantsQuery] : [dailyDishesQuery];
   const isLayoutPending = layoutQueries.some((query) => query.isLoading && !query.isFetched);
+  // A cached list whose offers have all ended is no evidence that nothing is nearby.
+  const isEmptinessUnconfirmed = isEmpty && offersQuery.data.length > 0 && offersQuery.isFetching;
+  const hasContent = offersQuery.data !== undefined && !isLayoutPending && !isEmptinessUnconfirmed;
 
   function refetch(): Promise<unknown> {
     void refreshOrigin();
@@ -47,5 +50,5 @@ export function useHomeFeed(params: NearbyParams): HomeFeed {
     return Promise.all(queries.filter((query) => query.isEnabled).map((query) => query.refetch()));
   }
 
-  return { rows: !offersQuery.data || isLayoutPending ? FALLBACK_ROWS : rows, offersQuery, refetch };
+  return { rows: hasContent ? rows : FALLBACK_ROWS, offersQuery, refetch };
 }

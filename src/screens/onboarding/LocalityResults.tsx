@@ -40,7 +40,8 @@ export function LocalityResults({ searchText, onSelect, onClear }: LocalityResul
     );
   }
 
-  if (query.data.length === 0) {
+  const localities = query.data.filter((result) => result.kind === "locality");
+  if (localities.length === 0) {
     return (
       <EmptyState
         illustration="search"
@@ -57,10 +58,10 @@ export function LocalityResults({ searchText, onSelect, onClear }: LocalityResul
     <View style={styles.results}>
       <SectionHeader title={t(searchText.trim() ? "location.picker.results" : "location.picker.mainCities")} />
       <GroupedCard isOutlined>
-        {query.data.map((result) => (
+        {localities.map((result) => (
           <ListRow
             key={`${result.name}:${result.lat}:${result.lng}`}
-            icon={result.kind === "locality" ? "business-outline" : "location-outline"}
+            icon="location-outline"
             label={result.name}
             description={result.area ?? undefined}
             onPress={() => onSelect(result)}

@@ -74,7 +74,7 @@ it("says when no city matches", async () => {
 
   fireEvent.changeText(await screen.findByLabelText("Search for a city or town"), "Atlantis");
 
-  expect(await screen.findByText("No such place found")).toBeOnTheScreen();
+  expect(await screen.findByText("No such city found")).toBeOnTheScreen();
 });
 
 it("finishes in Tirana when the city search fails", async () => {
