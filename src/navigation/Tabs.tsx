@@ -11,6 +11,7 @@ import { TabBar } from "./TabBar";
 
 export const Tabs = createBottomTabNavigator({
   screenOptions: { headerShown: false },
+  backBehavior: "history",
   tabBar: (props) => <TabBar {...props} />,
   layout: ({ children }) => (
     <>
