@@ -5,6 +5,13 @@ import { test as base, expect } from "./test";
 const SHEET_ANIMATION_MS = 700;
 
 export const test = base.extend({
+  // A phone has its assets in the bundle, so they must load offline too.
+  page: async ({ page }, provide) => {
+    await page.route(/\/assets\b/, async (route) => route.fulfill({ response: await route.fetch() }));
+    await provide(page);
+    await page.unrouteAll({ behavior: "ignoreErrors" });
+  },
+
   /** Saves the screen as screenshots/<variant>/<name>.png, and checks it with axe. */
   capture: ({ page }, provide, testInfo) =>
     provide(async (name) => {

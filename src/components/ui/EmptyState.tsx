@@ -51,5 +51,5 @@ const useStyles = createStylesHook((colors) => ({
   circle: { padding: 30, marginBottom: spacing.md, borderRadius: radii.full, backgroundColor: colors.primaryTint },
   compactCircle: { padding: spacing.lg, marginBottom: spacing.sm },
   message: { maxWidth: 320 },
-  actions: { minWidth: 168, maxWidth: "100%", gap: spacing.xs, marginTop: spacing.md },
+  actions: { minWidth: 200, maxWidth: "100%", gap: spacing.xs, marginTop: spacing.md },
 }));
