@@ -34,6 +34,11 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 60 }),
 }));
+// This hook sets state a frame later, outside `act`.
+jest.mock("@shopify/flash-list/dist/recyclerview/hooks/useOnLoad", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/hooks/useOnLoad"),
+  useOnListLoad: () => ({ isLoaded: true }),
+}));
 
 setUpTests();
 beforeEach(resetLocationMock);
