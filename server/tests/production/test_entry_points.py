@@ -26,6 +26,15 @@ def test_entry_point_exits_and_names_missing_variables(environment, start_module
     assert service.log_path.read_text() == "Invalid environment. JWT_SECRET: Field required; SMTP_URL: Field required\n"
 
 
+def test_supervisor_does_not_restart_misconfigured_api_processes(environment, start_module):
+    del environment["JWT_SECRET"]
+
+    service = start_module("uvicorn pjata.main:app --port 0 --workers 2")
+
+    service.process.wait(TIMEOUT_SECONDS)
+    assert "JWT_SECRET: Field required" in service.log_path.read_text()
+
+
 def test_api_log_is_json_without_personal_data(start_api, sign_in_as_owner):
     api = start_api()
 

@@ -86,6 +86,13 @@ def test_field_over_limit_is_refused(client, subtests):
             assert {"field": field, "code": expected_code} in response.json()["fieldErrors"]
 
 
+def test_validation_of_many_invalid_keys_is_bounded(client):
+    response = client.post("/restaurants", json={"hours": dict.fromkeys(range(100_000), 0)})
+
+    assert response.status_code == 422
+    assert len(response.json()["fieldErrors"]) < 100
+
+
 def test_image_over_pixel_limit_is_refused_without_decoding(client, subtests):
     for side_pixels in (5001, 30_000):
         with subtests.test(side_pixels=side_pixels):
