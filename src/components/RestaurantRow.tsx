@@ -10,22 +10,22 @@ import { joinDetails } from "@/utils/format";
 
 import { ThumbnailRow } from "./ThumbnailRow";
 
-export type RestaurantRowData = Pick<RestaurantSummary, "id" | "name" | "categoryIds"> & Partial<RestaurantSummary>;
-
 interface RestaurantRowProps {
-  restaurant: RestaurantRowData;
+  restaurant: Pick<RestaurantSummary, "id" | "name" | "categoryIds"> & Partial<RestaurantSummary>;
+  /** Says what the distance is measured from. */
+  distanceSuffix?: string;
   /** Replaces the chevron. */
   trailing?: ReactNode;
   /** Replaces opening the restaurant. */
   onPress?: () => void;
 }
 
-export function RestaurantRow({ restaurant, trailing, onPress }: RestaurantRowProps): ReactNode {
+export function RestaurantRow({ restaurant, distanceSuffix, trailing, onPress }: RestaurantRowProps): ReactNode {
   const { id, name, categoryIds, coverKey = null, distanceKm = null, openStatus = null } = restaurant;
   const navigation = useNavigation();
   const { localizeText, formatDistance, formatOpenStatus } = useFormatters();
   const category = useCategory(categoryIds[0]);
-  const details = joinDetails(category && localizeText(category.name), formatDistance(distanceKm));
+  const distance = distanceKm !== null && [formatDistance(distanceKm), distanceSuffix].join(" ").trim();
   const openText = formatOpenStatus(openStatus);
 
   return (
@@ -33,17 +33,15 @@ export function RestaurantRow({ restaurant, trailing, onPress }: RestaurantRowPr
       imageKey={coverKey}
       categoryId={categoryIds[0]}
       title={name}
-      subtitle={
-        <>
-          {details}
-          {details && openText && " · "}
-          <Text variant="captionStrong" color={openStatus?.isOpen ? "success" : "textMuted"}>
-            {openText}
-          </Text>
-        </>
-      }
+      subtitle={joinDetails(category && localizeText(category.name), distance)}
       trailing={trailing || <Icon name="chevron-forward" size={18} color="textMuted" />}
       onPress={onPress ?? (() => navigation.navigate("RestaurantDetail", { restaurantId: id }))}
-    />
+    >
+      {openText ? (
+        <Text variant="captionStrong" color={openStatus?.isOpen ? "success" : "textMuted"}>
+          {openText}
+        </Text>
+      ) : null}
+    </ThumbnailRow>
   );
 }

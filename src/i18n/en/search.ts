@@ -29,6 +29,5 @@ export const search = {
     widen: "Try a wider radius. It may be just a little further away.",
     widest: "Try another word, fewer filters or another city.",
     searchOtherTarget: { dish: "Search restaurants instead", restaurant: "Search dishes instead" },
-    chooseCity: "Choose a city",
   },
 };

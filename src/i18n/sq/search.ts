@@ -31,6 +31,5 @@ export const search: typeof en = {
     widen: "Provo një rreze më të gjerë. Mund ta gjesh pak më larg.",
     widest: "Provo një fjalë tjetër, më pak filtra ose një qytet tjetër.",
     searchOtherTarget: { dish: "Kërko te restorantet", restaurant: "Kërko te gatimet" },
-    chooseCity: "Zgjidh një qytet",
   },
 };

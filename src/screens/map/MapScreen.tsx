@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -5,7 +6,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { PinFilters } from "@/api/mapPins";
 import { OfflineBanner } from "@/components/layout/OfflineBanner";
 import { SearchEntry } from "@/components/SearchEntry";
-import { SCREEN_MARGIN, spacing } from "@/constants/layout";
+import { radii, SCREEN_MARGIN, spacing } from "@/constants/layout";
+import { useTheme } from "@/contexts/ThemeContext";
 import { useOrigin } from "@/stores/locationStore";
 import { hasActiveFilters } from "@/stores/searchStore";
 
@@ -13,6 +15,7 @@ import { QuickFilters } from "./QuickFilters";
 import { NEIGHBOURHOOD_ZOOM, RestaurantMap } from "./RestaurantMap";
 
 export function MapScreen(): ReactNode {
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const origin = useOrigin();
   const [filters, setFilters] = useState<PinFilters>({});
@@ -24,7 +27,13 @@ export function MapScreen(): ReactNode {
       filters={filters}
       onClearFilters={hasActiveFilters(filters) ? () => setFilters({}) : undefined}
     >
-      <View style={{ marginTop: insets.top }}>
+      {/* Keeps the status bar legible when pins pass under it. */}
+      <LinearGradient
+        colors={[colors.mapLand, `${colors.mapLand}00`]}
+        locations={[0.4, 1]}
+        style={[styles.statusBarFade, { height: insets.top + spacing.xl }]}
+      />
+      <View style={[styles.offlineBanner, { marginTop: insets.top }]}>
         <OfflineBanner />
       </View>
       <SearchEntry isFloating style={styles.searchEntry} />
@@ -34,5 +43,7 @@ export function MapScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  statusBarFade: { position: "absolute", width: "100%", pointerEvents: "none" },
+  offlineBanner: { marginHorizontal: SCREEN_MARGIN, borderRadius: radii.field, overflow: "hidden" },
   searchEntry: { marginTop: spacing.sm, marginHorizontal: SCREEN_MARGIN },
 });

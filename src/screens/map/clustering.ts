@@ -11,7 +11,7 @@ const MAX_CLUSTER_ZOOM = 18;
 // A phone's map settles slightly off the requested zoom.
 const ZOOM_TOLERANCE = 0.2;
 // A marker is still partly visible when its coordinate is this many points outside the map.
-const MARKER_OVERHANG = 32;
+const MARKER_OVERHANG = 16;
 const GRID_CELL_SIZE = 128;
 
 export type ClusterIndex = Supercluster<{ pin: Pin }, { hasOffers: boolean }>;
@@ -27,15 +27,12 @@ function getZoomLevel({ zoom }: MapViewport): number {
   return Math.min(Math.floor(zoom + ZOOM_TOLERANCE), MAX_CLUSTER_ZOOM);
 }
 
-function getMarkerBounds(viewport: MapViewport): MapBounds {
+function isInView({ lat, lng }: Coordinates, viewport: MapViewport, margin = 0): boolean {
   const { south, west, north, east } = viewport.bounds;
-  const { lat, lng } = getDegreesPerPoint(viewport);
-  return {
-    south: south - lat * MARKER_OVERHANG,
-    west: west - lng * MARKER_OVERHANG,
-    north: north + lat * MARKER_OVERHANG,
-    east: east + lng * MARKER_OVERHANG,
-  };
+  const degreesPerPoint = getDegreesPerPoint(viewport);
+  const latitudeExcess = Math.max(south - lat, lat - north);
+  const longitudeExcess = Math.max(west - lng, lng - east);
+  return latitudeExcess <= margin * degreesPerPoint.lat && longitudeExcess <= margin * degreesPerPoint.lng;
 }
 
 /**
@@ -75,17 +72,22 @@ export function buildClusterIndex(pins: Pin[]): ClusterIndex {
 }
 
 export function listVisibleItems(index: ClusterIndex, viewport: MapViewport): { pins: Pin[]; clusters: Cluster[] } {
-  const { south, west, north, east } = getMarkerBounds(viewport);
+  const { south, west, north, east } = getRequestBounds(viewport);
   const pins = [];
   const clusters = [];
   for (const { geometry, properties } of index.getClusters([west, south, east, north], getZoomLevel(viewport))) {
+    const [lng = 0, lat = 0] = geometry.coordinates;
+    const isVisible = isInView({ lat, lng }, viewport, MARKER_OVERHANG);
     if ("pin" in properties) {
-      pins.push(properties.pin);
-    } else {
-      const [lng = 0, lat = 0] = geometry.coordinates;
-      const { cluster_id: clusterId, point_count: pinCount, hasOffers } = properties;
-      clusters.push({ clusterId, coordinates: { lat, lng }, pinCount, hasOffers });
+      if (isVisible) pins.push(properties.pin);
+      continue;
     }
+    const { cluster_id: clusterId, point_count: pinCount, hasOffers } = properties;
+    // A cluster whose centre is out of view moves onto one of its pins in view, which would otherwise be missing.
+    const coordinates = isVisible
+      ? { lat, lng }
+      : listClusterPins(index, { clusterId }).find((pin) => isInView(pin, viewport));
+    if (coordinates) clusters.push({ clusterId, coordinates, pinCount, hasOffers });
   }
   return { pins, clusters };
 }
@@ -96,6 +98,6 @@ export function getExpansionZoom(index: ClusterIndex, cluster: Cluster): number 
   return zoom > MAX_CLUSTER_ZOOM ? null : zoom;
 }
 
-export function listClusterPins(index: ClusterIndex, cluster: Cluster): Pin[] {
+export function listClusterPins(index: ClusterIndex, cluster: Pick<Cluster, "clusterId">): Pin[] {
   return index.getLeaves(cluster.clusterId, Infinity).map((feature) => feature.properties.pin);
 }

@@ -43,7 +43,7 @@ export function NoResults({ target, params }: { target: SearchTarget; params: Se
             onPress={() => setSearchRadiusKm(nextRadiusKm)}
           />
         ) : (
-          <Button label={t("search.empty.chooseCity")} onPress={() => navigation.navigate("LocalityPicker")} />
+          <Button label={t("location.chooseAnotherCity")} onPress={() => navigation.navigate("LocalityPicker")} />
         )}
         {hasFilters && (
           <Button label={t("search.filters.clear")} variant="text" isCompact onPress={clearSearchFilters} />
