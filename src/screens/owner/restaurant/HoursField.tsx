@@ -6,7 +6,6 @@ import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
 import { GroupedCard } from "@/components/ui/GroupedCard";
 import { ListRow } from "@/components/ui/ListRow";
-
 import {
   copyToAllDays,
   DEFAULT_SHIFT,
@@ -15,7 +14,8 @@ import {
   type Shift,
   type Weekday,
   WEEKDAYS,
-} from "./shifts";
+} from "@/utils/shifts";
+
 import { ShiftsEditor } from "./ShiftsEditor";
 import { WeekdayRow } from "./WeekdayRow";
 

@@ -6,9 +6,17 @@ import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { Field } from "@/components/ui/Field";
 import { spacing } from "@/constants/layout";
+import {
+  addSecondShift,
+  ALL_DAY_SHIFT,
+  DEFAULT_SHIFT,
+  isAllDay,
+  isOvernight,
+  mergeShifts,
+  type Shift,
+} from "@/utils/shifts";
 
 import { ClockTimeField } from "./ClockTimeField";
-import { addSecondShift, ALL_DAY_SHIFT, DEFAULT_SHIFT, isAllDay, isOvernight, mergeShifts, type Shift } from "./shifts";
 
 interface ShiftsEditorProps {
   shifts: Shift[];

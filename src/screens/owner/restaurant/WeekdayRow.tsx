@@ -9,8 +9,7 @@ import { Text } from "@/components/ui/Text";
 import { Toggle } from "@/components/ui/Toggle";
 import { Touchable } from "@/components/ui/Touchable";
 import { spacing } from "@/constants/layout";
-
-import { isAllDay, type Shift, type Weekday } from "./shifts";
+import { isAllDay, type Shift, type Weekday } from "@/utils/shifts";
 
 interface WeekdayRowProps {
   weekday: Weekday;

@@ -1,7 +1,7 @@
-import type { OwnedRestaurant } from "@/api/ownedRestaurants";
+import type { Schemas } from "@/api/types";
 
 /** No entry at all means unknown hours. A day without shifts is closed. */
-export type Hours = OwnedRestaurant["hours"];
+export type Hours = Schemas["RestaurantRead"]["hours"];
 /** `[open, close]` as "HH:mm". A close at or before the open is on the next day. */
 export type Shift = string[];
 
