@@ -1,3 +1,4 @@
+from sqlalchemy.dialects.postgresql.base import ischema_names
 from sqlalchemy.types import UserDefinedType
 
 
@@ -8,3 +9,7 @@ class Cube(UserDefinedType[str]):
 
     def get_col_spec(self, **_options: object) -> str:
         return "cube"
+
+
+# Lets Alembic reflect a column of this type.
+ischema_names["cube"] = Cube

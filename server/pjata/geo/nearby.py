@@ -55,6 +55,7 @@ def build_radius_values(origin: Point, radius_km: float) -> dict[str, object]:
 @lru_cache(STATEMENT_CACHE_SIZE)
 def build_nearby_statement(build_select: SelectBuilder, names: ParameterNames) -> AnySelect:
     rows = build_select(names).where(build_restaurant_condition(names), IS_WITHIN_RADIUS)
+    # The planner assumes that the bounds match 0.1% of the restaurants, and would then never use a trigram index.
     if "q" not in names:
         rows = rows.where(IS_WITHIN_INDEX_BOUNDS)
     if "cursor_id" in names:

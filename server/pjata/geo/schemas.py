@@ -1,10 +1,11 @@
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated, Self
 from uuid import UUID
 
 from fastapi import Query
-from pydantic import Field, model_validator
+from pydantic import Field, model_validator, with_config
 
 from pjata.core.pagination import PageParams
 from pjata.core.schemas import MAX_PRICE_LEK, ApiModel, Latitude, Longitude
@@ -73,19 +74,26 @@ class MapPinParams(FilterParams, OriginParams):
         return self
 
 
-class MapPinOffer(ApiModel):
+# Dataclasses, because a response holds thousands of pins and models are slower to create and to collect.
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class MapPinOffer:
     discount_percent: int | None
     offer_price_lek: int
     ends_at: datetime
 
 
-class MapPin(ApiModel):
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class MapPin:
     id: UUID
     name: str
     lat: float
     lng: float
     category_id: UUID
-    offers: list[MapPinOffer] = Field(description="Best first. The badge shows the first one that has not ended.")
+    offers: Annotated[
+        list[MapPinOffer], Field(description="Best first. The badge shows the first one that has not ended.")
+    ]
 
 
 class GeocodeParams(OriginParams):

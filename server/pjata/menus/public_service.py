@@ -5,7 +5,7 @@ from datetime import datetime
 from itertools import groupby
 from uuid import UUID
 
-from sqlalchemy import Text, and_, bindparam, cast, exists, select, true
+from sqlalchemy import Text, and_, bindparam, cast, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pjata.core.pagination import Page
@@ -33,6 +33,7 @@ from pjata.restaurants.public_service import (
     build_restaurant_reference,
     fetch_public_rows,
     get_restaurant_profile,
+    join_to_restaurants,
 )
 
 # A PostgreSQL regular expression, in which \m and \M are the start and the end of a word.
@@ -72,17 +73,23 @@ def select_matching_menu_items(names: ParameterNames) -> AnySelect:
 
 
 def select_one_menu_item_per_restaurant(names: ParameterNames) -> AnySelect:
-    is_drink = cast(MenuSection.name, Text).regexp_match(DRINK_SECTION_PATTERN, flags="i")
-    # Ids are random, so the last sort key varies the dish, whereas most menus start with the same salad.
-    item = (
-        select(*SUMMARY_COLUMNS)
-        .join_from(MenuItem, MenuSection)
-        .where(MenuSection.restaurant_id == Restaurant.id, build_match_condition(names))
-        .order_by(is_drink, MenuItem.photo_key.is_(None), MenuItem.id)
-        .limit(1)
-        .lateral()
+    is_drink = cast(MenuSection.name, Text).regexp_match(DRINK_SECTION_PATTERN, flags="i").label("is_drink")
+    # The ORDER BY keeps this subquery separate, so the pattern runs once per section instead of once per item.
+    sections = (
+        select(MenuSection.id, is_drink)
+        .where(MenuSection.restaurant_id == Restaurant.id)
+        .order_by(is_drink)
+        .correlate(Restaurant)
+        .subquery()
     )
-    return select(item, *RESTAURANT_REFERENCE_COLUMNS).join_from(Restaurant, item, true())
+    # Ids are random, so the last sort key varies the dish, whereas most menus start with the same salad.
+    return join_to_restaurants(
+        select(*SUMMARY_COLUMNS)
+        .join(sections, sections.c.id == MenuItem.section_id)
+        .where(build_match_condition(names))
+        .order_by(sections.c.is_drink, MenuItem.photo_key.is_(None), MenuItem.id)
+        .limit(1)
+    )
 
 
 async def list_nearby_menu_items(

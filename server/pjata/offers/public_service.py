@@ -23,10 +23,11 @@ from pjata.restaurants.public_service import (
     build_restaurant_reference,
     fetch_public_rows,
     get_restaurant_profile,
+    join_to_restaurants,
 )
 
 MENU_ITEM_PHOTO_KEY = select(MenuItem.photo_key).where(MenuItem.id == Offer.menu_item_id).scalar_subquery()
-SUMMARY_SELECT: AnySelect = select(
+SUMMARY_COLUMNS = (
     Offer.id,
     Offer.menu_item_id,
     Offer.title,
@@ -39,8 +40,8 @@ SUMMARY_SELECT: AnySelect = select(
     Offer.is_daily_dish,
     Offer.status,
     func.coalesce(Offer.photo_key, MENU_ITEM_PHOTO_KEY).label("image_key"),
-    *RESTAURANT_REFERENCE_COLUMNS,
-).join_from(Offer, Restaurant)
+)
+SUMMARY_SELECT: AnySelect = select(*SUMMARY_COLUMNS, *RESTAURANT_REFERENCE_COLUMNS).join_from(Offer, Restaurant)
 NON_DRAFT_SELECT = SUMMARY_SELECT.where(Offer.status != OfferStatus.DRAFT)
 DETAIL_SELECT = NON_DRAFT_SELECT.add_columns(Offer.description).where(
     Offer.id == bindparam("offer_id"), IS_LIVE_RESTAURANT
@@ -61,7 +62,12 @@ def build_offer_summary(row: AnyRow, origin: Coordinates | None, now: datetime) 
 
 
 def select_matching_offers(names: ParameterNames) -> AnySelect:
-    return SUMMARY_SELECT.where(build_offer_condition(names))
+    offers: AnySelect = select(*SUMMARY_COLUMNS).where(
+        Offer.restaurant_id == Restaurant.id, build_offer_condition(names)
+    )
+    # The planner underestimates the active offers and would read them all. OFFSET 0 makes it start from the nearest
+    # restaurants. A search stays free to start from the trigram index.
+    return join_to_restaurants(offers if "q" in names else offers.offset(0))
 
 
 async def list_nearby_offers(session: AsyncSession, params: NearbyOfferParams, now: datetime) -> Page[OfferSummary]:

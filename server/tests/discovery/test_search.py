@@ -1,4 +1,5 @@
 import pytest
+from sqlalchemy import text
 
 
 @pytest.mark.parametrize(
@@ -114,3 +115,8 @@ async def test_search_respects_radius(list_url, radius, expected_count, create_l
     await create_listing("Byrek", lat=41.3455)
 
     assert len(await fetch_rows(list_url, q="byrek", radius=radius)) == expected_count
+
+
+async def test_connections_never_use_generic_plans(session):
+    # A generic plan rebuilds the search patterns for every row, which takes seconds on a country's menus.
+    assert await session.scalar(text("SHOW plan_cache_mode")) == "force_custom_plan"
