@@ -48,7 +48,7 @@ export function DateTimePickerSheet({
       onConfirm={confirmValue}
       onCancel={closePicker}
       renderSheet={(inlinePicker) => (
-        <Sheet isOpen={pickerProps.isOpen} onClose={closePicker} title={title}>
+        <Sheet isOpen={pickerProps.isOpen} onClose={closePicker} title={title} isContentDraggable={false}>
           {inlinePicker}
           <Button label={t("common.done")} onPress={() => confirmValue(selectedValue)} />
         </Sheet>

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
+import { type QueryClient, useMutation, type UseMutationResult, useQueryClient } from "@tanstack/react-query";
 
 import { confirmDraft, discardDraft } from "@/api/chatDrafts";
 import { queryScopes } from "@/api/queryClient";
@@ -7,12 +7,16 @@ import type { Schemas } from "@/api/types";
 /** The variable is the id of the chat message that holds the draft. */
 type DraftMutation = UseMutationResult<Schemas["ChatMessageRead"], Error, string>;
 
+export function invalidateChatDrafts(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: [...queryScopes.account, "chat"] });
+}
+
 function useDraftMutation(mutationFn: typeof confirmDraft): DraftMutation {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
     onSettled: () => {
-      void queryClient.invalidateQueries({ queryKey: [...queryScopes.account, "chat"] });
+      invalidateChatDrafts(queryClient);
       void queryClient.invalidateQueries({ queryKey: queryScopes.owner });
     },
   });

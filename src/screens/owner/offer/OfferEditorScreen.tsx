@@ -1,18 +1,32 @@
-// SCAFFOLD
 import type { StaticScreenProps } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
-import type { Schemas } from "@/api/types";
+import { EditorFallback } from "@/components/form/EditorFallback";
+import { useOwnedOfferQuery } from "@/hooks/ownedOffers";
+import { useOwnedRestaurant, useOwnedRestaurantsQuery } from "@/hooks/ownedRestaurants";
+import { joinDetails } from "@/utils/format";
 
-type OfferEditorScreenProps = StaticScreenProps<{
-  restaurantId: string;
-  offerId?: string;
-  isDailyDish?: boolean;
-  /** The chat message that holds `draft`. Publishing confirms it. */
-  draftMessageId?: string;
-  draft?: Schemas["OfferDraftRead"];
-}>;
+import { OfferForm } from "./OfferForm";
+import type { OfferSource } from "./offerFormValues";
 
-export function OfferEditorScreen(_props: OfferEditorScreenProps): ReactNode {
-  return null;
+type OfferEditorScreenProps = StaticScreenProps<
+  { restaurantId: string; offerId?: string } & Omit<OfferSource, "offer">
+>;
+
+export function OfferEditorScreen({ route: { params } }: OfferEditorScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const offerId = params.draft?.isSaved ? params.draft.payload.id : params.offerId;
+  const offerQuery = useOwnedOfferQuery(offerId);
+  const restaurantsQuery = useOwnedRestaurantsQuery();
+  const restaurant = useOwnedRestaurant(params.restaurantId);
+  const hasSeveralRestaurants = (restaurantsQuery.data?.length ?? 0) > 1;
+  const title = offerId
+    ? t("offerEditor.editTitle")
+    : joinDetails(t("dashboard.newOffer"), hasSeveralRestaurants && restaurant?.name);
+
+  if (restaurant && (!offerId || offerQuery.data)) {
+    return <OfferForm title={title} restaurant={restaurant} source={{ ...params, offer: offerQuery.data }} />;
+  }
+  return <EditorFallback title={title} dismissal="close" query={restaurant ? offerQuery : restaurantsQuery} />;
 }
