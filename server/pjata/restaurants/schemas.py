@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import MISSING, AfterValidator, FailFast, Field
+from pydantic import MISSING, AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
 from pjata.core.errors import FieldErrorCode
@@ -32,8 +32,8 @@ Address = Annotated[str, limit_text(MAX_ADDRESS_LENGTH), AfterValidator(normaliz
 CategoryIds = Annotated[
     list[UUID], Field(min_length=1, max_length=MAX_CATEGORY_COUNT), AfterValidator(remove_duplicate_ids)
 ]
-# Without FailFast, a body with 100,000 unknown days would build an error for each.
-HoursInput = Annotated[dict[Weekday, Annotated[DayShifts, AfterValidator(reject_overlapping_shifts)]], FailFast()]
+# Without fail_fast, a body with 100,000 unknown days would build an error for each.
+HoursInput = Annotated[dict[Weekday, Annotated[DayShifts, AfterValidator(reject_overlapping_shifts)]], Field(fail_fast=True)]
 
 
 class RestaurantCreate(ApiModel):
