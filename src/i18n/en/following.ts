@@ -12,7 +12,6 @@ export const following = {
   suggestions: "Follow more",
   firstSuggestions: "Start with a category",
   notificationRadius: "Alerts within {{radius}} km",
-  searchCategory: "See what’s near you",
   swipeHint: "Swipe left on a row to unfollow.",
   findRestaurants: "Find restaurants",
   empty: {

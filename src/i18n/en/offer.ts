@@ -1,7 +1,7 @@
 export const offer = {
   endsIn: "Ends in",
-  availableNow: "Available now",
-  phases: { upcoming: "Not started yet", soldOut: "Sold out", ended: "This offer has ended" },
+  phases: { upcoming: "Not started yet", active: "Available now", soldOut: "Sold out", ended: "This offer has ended" },
+  formerPrice: "It was on offer for {{price}}.",
   noBooking: "No booking. Ask for this offer and pay at the restaurant.",
   viewRestaurant: "View restaurant",
   seeNearby: "See offers near you",

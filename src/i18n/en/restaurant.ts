@@ -5,6 +5,7 @@ export const restaurant = {
     title: "Opening hours",
     short: "Hours",
     unknown: "not listed",
+    week: "this week",
     seeWeek: "see hours",
     until: "until {{time}}",
     allDay: "24 hours",
@@ -25,6 +26,6 @@ export const restaurant = {
     apps: { apple: "Apple Maps", google: "Google Maps", system: "Maps" },
     failed: "We couldn’t open a maps app on this phone.",
   },
-  callFailed: "This device can’t make calls. The number is {{phone}}.",
+  callNotStarted: "The restaurant’s number is {{phone}}.",
   shareFailed: "We couldn’t open sharing on this device.",
 };

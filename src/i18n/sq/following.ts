@@ -14,7 +14,6 @@ export const following: typeof en = {
   suggestions: "Ndiq të tjera",
   firstSuggestions: "Nis me një kategori",
   notificationRadius: "Njoftime brenda {{radius}} km",
-  searchCategory: "Shiko çfarë ka pranë teje",
   swipeHint: "Rrëshqite një rresht majtas që të mos e ndjekësh më.",
   findRestaurants: "Gjej restorante",
   empty: {

@@ -2,8 +2,13 @@ import type { offer as en } from "../en/offer";
 
 export const offer: typeof en = {
   endsIn: "Mbaron për",
-  availableNow: "Ofrohet tani",
-  phases: { upcoming: "Nuk ka nisur ende", soldOut: "U shit e gjitha", ended: "Kjo ofertë ka mbaruar" },
+  phases: {
+    upcoming: "Nuk ka nisur ende",
+    active: "Ofrohet tani",
+    soldOut: "U shit e gjitha",
+    ended: "Kjo ofertë ka mbaruar",
+  },
+  formerPrice: "Ishte në ofertë për {{price}}.",
   noBooking: "Pa rezervim. Kërkoje ofertën dhe paguaj në restorant.",
   viewRestaurant: "Shiko restorantin",
   seeNearby: "Shiko ofertat pranë teje",

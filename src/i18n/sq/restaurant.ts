@@ -7,6 +7,7 @@ export const restaurant: typeof en = {
     title: "Orari i punës",
     short: "Orari",
     unknown: "nuk dihet",
+    week: "këtë javë",
     seeWeek: "shiko orarin",
     until: "deri {{time}}",
     allDay: "24 orë",
@@ -27,6 +28,6 @@ export const restaurant: typeof en = {
     apps: { apple: "Apple Maps", google: "Google Maps", system: "Hartat" },
     failed: "Nuk hapëm dot asnjë aplikacion hartash në këtë telefon.",
   },
-  callFailed: "Kjo pajisje nuk bën dot telefonata. Numri është {{phone}}.",
+  callNotStarted: "Numri i restorantit është {{phone}}.",
   shareFailed: "Shpërndarja nuk u hap dot në këtë pajisje.",
 };
