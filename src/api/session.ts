@@ -5,6 +5,10 @@ import { useAuthStore } from "@/stores/authStore";
 import type { Schemas } from "./types";
 
 export type Tokens = Schemas["TokensRead"];
+type SignOutRequest = Schemas["SignOutRequest"];
+
+/** A pending sign-out holds a refresh token that is still valid, so it needs the token storage too. */
+type StoredSession = Tokens | { pendingSignOut: SignOutRequest };
 
 export interface Session {
   tokens: Tokens;
@@ -17,10 +21,14 @@ export interface Session {
 let tokenStorage: TokenStorage;
 let currentSession: Session | null = null;
 
-function replaceSession(tokens: Tokens | null): void {
+function replaceSession(tokens: Tokens | null, pendingSignOut: SignOutRequest | null = null): void {
   currentSession?.abortController.abort();
   currentSession = tokens && { tokens, abortController: new AbortController(), pendingRefresh: null };
-  useAuthStore.setState({ isSignedIn: tokens !== null });
+  useAuthStore.setState({ isSignedIn: tokens !== null, pendingSignOut });
+}
+
+function storeSession(storedSession: StoredSession): Promise<void> {
+  return tokenStorage.saveTokens(JSON.stringify(storedSession));
 }
 
 export function getSession(): Session | null {
@@ -29,21 +37,29 @@ export function getSession(): Session | null {
 
 export async function restoreSession(storage: TokenStorage): Promise<void> {
   tokenStorage = storage;
-  const serializedTokens = await storage.loadTokens();
-  replaceSession(serializedTokens === null ? null : JSON.parse(serializedTokens));
+  const storedSession: StoredSession | null = JSON.parse((await storage.loadTokens()) ?? "null");
+  if (storedSession && "pendingSignOut" in storedSession) replaceSession(null, storedSession.pendingSignOut);
+  else replaceSession(storedSession);
 }
 
 export async function startSession(tokens: Tokens): Promise<void> {
-  await tokenStorage.saveTokens(JSON.stringify(tokens));
+  await storeSession(tokens);
   replaceSession(tokens);
 }
 
 export async function updateSessionTokens(session: Session, tokens: Tokens): Promise<void> {
   if (session !== currentSession) return;
   session.tokens = tokens;
-  await tokenStorage.saveTokens(JSON.stringify(tokens));
+  await storeSession(tokens);
 }
 
+/** Ends the session on this phone, and keeps `pendingSignOut` until the server has received it. */
+export async function queueSignOut(pendingSignOut: SignOutRequest): Promise<void> {
+  replaceSession(null, pendingSignOut);
+  await storeSession({ pendingSignOut });
+}
+
+/** Deletes tokens that the server no longer accepts. */
 export async function endSession(): Promise<void> {
   replaceSession(null);
   await tokenStorage.deleteTokens();

@@ -1,12 +1,16 @@
 import { create } from "zustand";
 
+import type { Schemas } from "@/api/types";
+
 interface AuthState {
   isSignedIn: boolean;
   /** The action that a guest started, which the sign-in screen completes. */
   pendingAction: (() => void) | null;
+  /** A sign-out that the server has not received yet. */
+  pendingSignOut: Schemas["SignOutRequest"] | null;
 }
 
-export const useAuthStore = create<AuthState>(() => ({ isSignedIn: false, pendingAction: null }));
+export const useAuthStore = create<AuthState>(() => ({ isSignedIn: false, pendingAction: null, pendingSignOut: null }));
 
 export function useIsSignedIn(): boolean {
   return useAuthStore((state) => state.isSignedIn);

@@ -1,3 +1,26 @@
 import type { auth as en } from "../en/auth";
 
-export const auth: typeof en = {};
+export const auth: typeof en = {
+  email: {
+    title: "Hyr në Pjata",
+    message: "Shkruaj emailin dhe të dërgojmë një kod. Je këtu për herë të parë? I njëjti kod të hap llogarinë.",
+    label: "Emaili",
+    placeholder: "emri@shembull.al",
+    submit: "Dërgo kodin",
+    enterExistingCode: "E kam tashmë një kod",
+    privacy: "Si i përdorim të dhënat e tua",
+  },
+  code: {
+    title: "Kontrollo emailin",
+    sentTo: "Dërguam një kod me 6 shifra te",
+    validity: "Vlen për 10 minuta.",
+    label: "Kodi me 6 shifra",
+    verifying: "Po e kontrollojmë kodin…",
+    resendIn: "Ridërgo pas {{time}}",
+    resend: "Dërgo kod të ri",
+    resent: "Të dërguam një kod të ri",
+    changeEmail: "Ndrysho emailin",
+  },
+  offline: "Të duhet internet për të hyrë.",
+  signedIn: "Hyre në llogari",
+};
