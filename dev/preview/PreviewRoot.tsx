@@ -1,7 +1,7 @@
 import "./preview.css";
 
 import type { ReactNode } from "react";
-import { StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
+import { Appearance, StyleSheet, TextInput, useWindowDimensions, View } from "react-native";
 
 import { App } from "@/App";
 import { lightColors } from "@/constants/colors";
@@ -34,6 +34,8 @@ const services: Services = {
 
 // BottomSheetTextInput calls this method, which react-native-web has only under its former name.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+// react-native-web lacks this method, and has no native controls to theme.
+Object.assign(Appearance, { setColorScheme: () => undefined });
 
 i18n.on("languageChanged", (language) => {
   document.documentElement.lang = language;

@@ -12,7 +12,7 @@ import { FakeMapView } from "./FakeMapView";
 import { createFakePushService } from "./fakePushService";
 import { createMemoryTokenStorage } from "./memoryTokenStorage";
 
-function mockUserRoutes(user) {
+export function mockUserRoutes(user) {
   const storedUser = { ...user };
   apiMock.onGet("/me").reply(() => [200, storedUser]);
   apiMock.onPatch("/me").reply((request) => [200, Object.assign(storedUser, JSON.parse(request.data))]);

@@ -8,7 +8,7 @@ import { RootLayout } from "@/navigation/RootLayout";
 export async function renderWithProviders(element, services = {}) {
   function Providers({ children }) {
     return (
-      <AppProviders services={services}>
+      <AppProviders services={{ crashReporter: { recordError: jest.fn() }, ...services }}>
         <NavigationContainer>
           <RootLayout>{children}</RootLayout>
         </NavigationContainer>
