@@ -1,1 +1,49 @@
-export const assistant = {};
+export const assistant = {
+  subtitle: "AI can make mistakes",
+  postingFor: "Posting for {{name}}",
+  chooseRestaurant: "Post for which restaurant?",
+  guest: {
+    title: "Just ask what to eat",
+    message: "Sign in and say what you fancy and what you’d pay. The assistant finds it near you.",
+  },
+  welcome: { diner: "What are you hungry for?", owner: "What’s cooking today?" },
+  greeting: {
+    diner: "Hi! I can find you a meal nearby or answer questions about Pjata.",
+    owner: "Hi! I can find a meal nearby, post an offer or add a dish to your menu.",
+  },
+  suggestions: {
+    findLunch: "Lunch under 500 L",
+    findDailyDishes: "Today’s Daily Dishes",
+    findLastMinuteOffers: "Last-minute offers",
+    explainNotifications: "How do alerts work?",
+    publishOffer: "Post an offer",
+    setDailyDish: "Set today’s Daily Dish",
+    addMenuItem: "Add a dish",
+  },
+  composer: {
+    label: "Message",
+    placeholder: { diner: "Ask about food nearby…", owner: "Ask or post something…" },
+    send: "Send",
+  },
+  spokenMessage: { user: "You: {{text}}", assistant: "Assistant: {{text}}" },
+  typing: "The assistant is typing",
+  notConfigured: "The assistant isn’t switched on yet. You can still search and publish from the other tabs.",
+  editMessage: "Edit message",
+  clear: {
+    action: "Clear history",
+    title: "Clear this chat?",
+    message: "Its messages and unconfirmed drafts are deleted for good. Anything you saved or published stays.",
+    confirm: "Clear chat",
+  },
+  draft: {
+    states: { proposed: "Draft", confirmed: "Confirmed", discarded: "Discarded" },
+    types: { daily: "Daily offer", last_minute: "Last-minute offer", menu_item: "Menu dish" },
+    nowUntil: "Now – {{time}}",
+    nowFor: "Now, for {{duration}}",
+    section: "Section: {{name}}",
+    confirm: "Confirm",
+    discard: "Discard draft",
+    published: { offer: "Offer published", menu_item: "Dish published" },
+    manage: { offer: "See your offers", menu_item: "See your menu" },
+  },
+};

@@ -1,1 +1,46 @@
-export const scan = {};
+export const scan = {
+  start: {
+    title: "From paper to menu in one photo",
+    message: "We read the dishes and prices. You check them before anything is saved.",
+    tips: {
+      framing: "One page at a time, filling the frame",
+      lighting: "Good light, with no glare or shadow",
+      angle: "Hold the phone straight above the page",
+    },
+  },
+  processing: { title: "Reading your menu…", message: "This usually takes under a minute." },
+  failure: {
+    title: "The scan didn’t work",
+    noMenuTitle: "No menu in this photo",
+    changePhoto: "Try another photo",
+    openMenuEditor: "Add dishes by hand",
+    reasons: {
+      no_menu_found: "We couldn’t find any dishes. Get closer, and keep the names and prices sharp.",
+      scanner_not_configured: "Menu scanning isn’t switched on yet.",
+      scanner_busy: "The scanner is busy. Try again in a moment.",
+      scanner_failed: "We couldn’t read this photo. Try again, or use another one.",
+    },
+  },
+  review: {
+    title: "Review scan",
+    rescan: "Rescan",
+    found_one: "We found {{count}} dish",
+    found_other: "We found {{count}} dishes",
+    instructions: "Tap a name or price to fix it. Diners see nothing until you publish.",
+    untitledSection: "Dishes",
+    selectAll: "Select all",
+    selectNone: "Select none",
+    keep: "Keep {{name}}",
+    name: "Name: {{name}}",
+    price: "Price: {{name}}",
+    currency: "L",
+    priceMissing: "Add a price to keep this dish",
+    nameMissing: "Add a name to keep this dish",
+    duplicate: "Already on your menu",
+    nothingSelected: "Tick the dishes to keep",
+    save_one: "Save {{count}} as a draft",
+    save_other: "Save {{count}} as drafts",
+    saved_one: "{{count}} draft saved. Translate it, then publish.",
+    saved_other: "{{count}} drafts saved. Translate them, then publish.",
+  },
+};

@@ -1,0 +1,50 @@
+import { type ReactNode, type Ref, useState } from "react";
+import { TextInput, type TextInputProps } from "react-native";
+
+import { heights, radii, spacing } from "@/constants/layout";
+import { MAX_FONT_SCALE, typography } from "@/constants/typography";
+import { createStylesHook, useTheme } from "@/contexts/ThemeContext";
+
+import { useFieldBoxStyles } from "./fieldBoxStyles";
+
+interface InlineInputProps extends Omit<TextInputProps, "onFocus" | "onBlur"> {
+  ref?: Ref<TextInput>;
+  "aria-label": string;
+  isInvalid: boolean;
+}
+
+/** An input that shares a row with other controls. The row's `Field` shows its error. */
+export function InlineInput({ isInvalid, style, ...props }: InlineInputProps): ReactNode {
+  const styles = useStyles();
+  const boxStyles = useFieldBoxStyles();
+  const { colors, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <TextInput
+      keyboardAppearance={scheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.textMuted}
+      cursorColor={colors.primary}
+      autoComplete="off"
+      style={[styles.input, style, isFocused && boxStyles.focused, isInvalid && boxStyles.invalid]}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  input: {
+    ...typography.input,
+    minWidth: 0,
+    minHeight: heights.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.field,
+    backgroundColor: colors.field,
+    color: colors.text,
+  },
+}));
