@@ -3,12 +3,12 @@
 from pjata.core.text import LocalizedText
 
 GENERAL_ANSWER: LocalizedText = {
-    "sq": "Të ndihmoj të gjesh ushqim pranë teje: provo “drekë nën 500 lekë”. Pronarët postojnë edhe oferta e pjata.",
+    "sq": "Të ndihmoj të gjesh ushqim pranë teje: provo “drekë nën 500 lekë”. Pronarët publikojnë oferta e gatime.",
     "en": "I can find food near you: try “lunch under 500 L”. Owners can also post offers and dishes here.",
 }
 ANSWERS_BY_PATTERN: dict[str, LocalizedText] = {
     r"account|llogari\w*": {
-        "sq": "Llogarinë mund ta fshish te Profili. Fshirja përfundon brenda 30 ditësh.",
+        "sq": "Llogarinë mund ta fshish te Profili. Fshirja përfundon brenda 30 ditëve.",
         "en": "You can delete your account in Profile. Deletion completes within 30 days.",
     },
     r"follow\w*|notif\w+|alerts?|ndjek|ndiq|njoftim\w*": {
@@ -24,15 +24,15 @@ ANSWERS_BY_PATTERN: dict[str, LocalizedText] = {
         "en": "Pjata has no ordering or payment. Go to the restaurant and pay there.",
     },
     r"scan\w*|translat\w+|skan\w+|perkth\w+": {
-        "sq": "Te menuja e restorantit tënd mund të skanosh një foto të menusë dhe të përkthesh çfarë mungon.",
+        "sq": "Te menuja jote, “Skano menunë” lexon një foto dhe “Përkthe ç’mungon” plotëson gjuhën tjetër.",
         "en": "In your restaurant’s menu, “Scan menu” reads a photo and “Translate missing” fills the empty language.",
     },
     r"post\w*|publi\w+|add|shtoj": {
-        "sq": "Si pronar, më shkruaj pjatën dhe çmimin. Drafti publikohet vetëm kur ta konfirmosh.",
+        "sq": "Si pronar, më shkruaj gatimin dhe çmimin. Drafti publikohet vetëm kur ta konfirmosh.",
         "en": "As an owner, tell me the dish and the price. The draft goes live only when you confirm.",
     },
     r"daily dish|e dites": {
-        "sq": "Pjata e ditës është oferta që një restorant veçon për atë ditë. E gjen në krye të faqes kryesore.",
+        "sq": "Pjata e ditës është oferta që një restorant veçon për atë ditë. E gjen te Kreu, mbi ofertat e tjera.",
         "en": "The Daily Dish is the one offer that a restaurant features that day. You find it at the top of Home.",
     },
     r"offers?|ofert\w+": {

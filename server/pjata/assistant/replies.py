@@ -17,7 +17,7 @@ class Reply:
 
 SEARCH_RESULTS: LocalizedText = {"sq": "Ja çfarë gjeta pranë teje.", "en": "Here’s what I found near you."}
 NO_SEARCH_RESULTS: LocalizedText = {
-    "sq": "Nuk gjeta gjë brenda {radius} km. Provo një pjatë tjetër, një çmim më të lartë ose një largësi më të madhe.",
+    "sq": "Nuk gjeta gjë brenda {radius} km. Provo një gatim tjetër, një çmim më të lartë ose një largësi më të madhe.",
     "en": "I found nothing within {radius} km. Try another dish, a higher price or a longer distance.",
 }
 ORIGIN_REQUIRED: LocalizedText = {
@@ -25,12 +25,12 @@ ORIGIN_REQUIRED: LocalizedText = {
     "en": "I don’t know where you are. Choose a city or allow your location, then ask me again.",
 }
 OWNER_REQUIRED: LocalizedText = {
-    "sq": "Vetëm pronarët e restoranteve mund të publikojnë. Nëse ke një restorant, shtoje te Profili.",
-    "en": "Only restaurant owners can publish. If you run a restaurant, add it in Profile.",
+    "sq": "Vetëm pronarët e restoranteve mund të publikojnë. Për të filluar, prek “Ke një restorant?” te Profili.",
+    "en": "Only restaurant owners can publish. To get started, tap “Run a restaurant?” in Profile.",
 }
 RESTAURANT_REQUIRED: LocalizedText = {
-    "sq": "Shto fillimisht restorantin tënd te Profili, pastaj mund të postojmë bashkë.",
-    "en": "Add your restaurant in Profile first, and then we can post for it.",
+    "sq": "Hap “Restorantet e mia” te Profili dhe shto restorantin tënd. Pastaj mund të publikojmë bashkë.",
+    "en": "Add your restaurant in Profile, under “My restaurants”. Then we can post for it.",
 }
 RESTAURANT_SUSPENDED: LocalizedText = {
     "sq": "Restoranti “{name}” është pezulluar, prandaj nuk mund të publikosh për të.",
@@ -40,10 +40,10 @@ RESTAURANT_QUESTION: LocalizedText = {
     "sq": "Për cilin nga restorantet e tua është: {names}?",
     "en": "Which of your restaurants is this for: {names}?",
 }
-NAME_QUESTION: LocalizedText = {"sq": "Për cilën pjatë bëhet fjalë?", "en": "Which dish is it?"}
+NAME_QUESTION: LocalizedText = {"sq": "Për cilin gatim bëhet fjalë?", "en": "Which dish is it?"}
 PRICE_QUESTION: LocalizedText = {"sq": "Sa është çmimi në lekë?", "en": "What’s the price in lek?"}
 NAME_AND_PRICE_QUESTION: LocalizedText = {
-    "sq": "Si quhet pjata dhe sa është çmimi në lekë?",
+    "sq": "Si quhet gatimi dhe sa është çmimi në lekë?",
     "en": "Which dish is it, and what’s the price in lek?",
 }
 QUANTITY_QUESTION: LocalizedText = {
