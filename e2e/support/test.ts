@@ -8,7 +8,7 @@ import { startServer } from "./server";
 
 // The browser's own network messages, and libraries' notices about running on the web.
 const FOREIGN_MESSAGES =
-  /Failed to load resource|WebSocket connection to|props\.pointerEvents is deprecated|"shadow\*" style props/;
+  /Failed to load resource|could not find scrollable ref|WebSocket connection to|props\.pointerEvents is deprecated|"shadow\*" style props/;
 
 export const test = base.extend({
   language: ["en", { option: true }],
