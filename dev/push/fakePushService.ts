@@ -67,6 +67,11 @@ export function createFakePushService(apiUrl: string): PushService {
       return { pushToken, pushPlatform: Platform.OS === "ios" ? "ios" : "android" };
     },
 
+    async unregister() {
+      isRegistered = false;
+      hideBanner();
+    },
+
     onTokenChange: () => () => {},
 
     onReceive(listener) {

@@ -6,7 +6,7 @@ import { queryScopes } from "@/api/queryClient";
 import { updateUser } from "@/api/user";
 import { useServices } from "@/contexts/ServicesContext";
 import type { PushEvent } from "@/services/push/types";
-import { useIsSignedIn } from "@/stores/authStore";
+import { useAuthStore, useIsSignedIn } from "@/stores/authStore";
 
 import { NOTIFICATIONS_KEY, useMarkOfferReadMutation } from "./notifications";
 import { useOpenOffer } from "./useOpenOffer";
@@ -33,6 +33,20 @@ function usePushTokenSync(): void {
   });
 }
 
+function usePushUnregistration(): void {
+  const { pushService, crashReporter } = useServices();
+  useEffect(
+    () =>
+      useAuthStore.subscribe((state, previousState) => {
+        // The server may learn of an offline sign-out much later, and would push until then.
+        if (previousState.isSignedIn && !state.isSignedIn) {
+          pushService.unregister().catch((error) => crashReporter.recordError(error));
+        }
+      }),
+    [pushService, crashReporter],
+  );
+}
+
 function usePushEvents(): void {
   const { pushService } = useServices();
   const queryClient = useQueryClient();
@@ -57,5 +71,6 @@ function usePushEvents(): void {
 /** Keeps this phone's token on the account, refreshes the inbox when a push arrives, and opens a tapped push. */
 export function usePushNotifications(): void {
   usePushTokenSync();
+  usePushUnregistration();
   usePushEvents();
 }

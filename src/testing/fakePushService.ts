@@ -15,7 +15,8 @@ export function createFakePushService({
       service.permission = promptAnswer;
       return promptAnswer;
     }),
-    register: async () => ({ pushToken: "push-token-1", pushPlatform: "ios" }),
+    register: jest.fn(async () => ({ pushToken: "push-token-1", pushPlatform: "ios" })),
+    unregister: jest.fn(async () => {}),
     onTokenChange(listener) {
       tokenListeners.add(listener);
       return () => tokenListeners.delete(listener);

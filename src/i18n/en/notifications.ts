@@ -3,7 +3,7 @@ export const notifications = {
   channelName: "New offers near you",
   markAllRead: "Mark all as read",
   unread: "Unread",
-  discount: "{{percent}}% off",
+  discount: "{{percent}}%\u00A0off",
   chooseFollows: "Choose what to follow",
   explanation: {
     title: "Be the first to know",

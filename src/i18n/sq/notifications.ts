@@ -5,7 +5,7 @@ export const notifications: typeof en = {
   channelName: "Oferta të reja pranë teje",
   markAllRead: "Shënoji të gjitha si të lexuara",
   unread: "I palexuar",
-  discount: "{{percent}}% ulje",
+  discount: "{{percent}}%\u00A0ulje",
   chooseFollows: "Zgjidh çfarë të ndjekësh",
   explanation: {
     title: "Merre vesh menjëherë",

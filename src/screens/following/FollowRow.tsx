@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from "react";
+import { type ComponentProps, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
@@ -10,7 +10,7 @@ import { SCREEN_MARGIN, spacing } from "@/constants/layout";
 import { createStylesHook } from "@/contexts/ThemeContext";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
-// Leaves a swipe to the right to the system's back gesture.
+// Leaves a closed row's swipe to the right to the system's back gesture.
 const UNREACHABLE_DRAG_OFFSET = 10_000;
 
 interface FollowRowProps extends ComponentProps<typeof ThumbnailRow> {
@@ -18,17 +18,20 @@ interface FollowRowProps extends ComponentProps<typeof ThumbnailRow> {
 }
 
 /** A row that reveals Unfollow when swiped left, and offers it to screen readers as an action. */
-export function FollowRow({ onUnfollow, trailing, ...rowProps }: FollowRowProps): ReactNode {
+export function FollowRow({ onUnfollow, onPress, trailing, ...rowProps }: FollowRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
+  const [isSwiped, setIsSwiped] = useState(false);
 
   return (
     <Swipeable
       enabled={isOnline}
       overshootRight={false}
-      dragOffsetFromLeftEdge={UNREACHABLE_DRAG_OFFSET}
+      dragOffsetFromLeftEdge={isSwiped ? undefined : UNREACHABLE_DRAG_OFFSET}
       childrenContainerStyle={styles.foreground}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={() => (
         <Touchable
           aria-label={t("following.unfollowName", { name: rowProps.title })}
@@ -45,6 +48,7 @@ export function FollowRow({ onUnfollow, trailing, ...rowProps }: FollowRowProps)
     >
       <ThumbnailRow
         {...rowProps}
+        onPress={isSwiped ? undefined : onPress}
         accessibilityActions={isOnline ? [{ name: "unfollow", label: t("following.unfollow") }] : []}
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === "unfollow") onUnfollow();

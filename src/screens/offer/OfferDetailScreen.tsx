@@ -1,5 +1,5 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -39,12 +39,18 @@ export function OfferDetailScreen({ route }: StaticScreenProps<{ offerId: string
   const heroHeight = Math.round(useWindowDimensions().height * HERO_WINDOW_FRACTION);
   return (
     <DetailLoader key={offerId} resource="offer" query={query} heroHeight={heroHeight}>
-      {(offer) => <OfferContent offer={offer} heroHeight={heroHeight} />}
+      {(offer) => <OfferContent offer={offer} heroHeight={heroHeight} refetch={query.refetch} />}
     </DetailLoader>
   );
 }
 
-function OfferContent({ offer, heroHeight }: { offer: OfferDetail; heroHeight: number }): ReactNode {
+interface OfferContentProps {
+  offer: OfferDetail;
+  heroHeight: number;
+  refetch: () => void;
+}
+
+function OfferContent({ offer, heroHeight, refetch }: OfferContentProps): ReactNode {
   const { restaurant } = offer;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -54,6 +60,11 @@ function OfferContent({ offer, heroHeight }: { offer: OfferDetail; heroHeight: n
   const [isCollapsed, setIsCollapsed] = useState(false);
   const isEnded = hasEnded(phase);
   const title = localizeText(offer.title);
+
+  useEffect(() => {
+    // No live event announces that a scheduled offer was edited or withdrawn.
+    if (offer.status === "scheduled" && phase === "active") refetch();
+  }, [offer.status, phase, refetch]);
 
   function openRestaurant(): void {
     navigation.navigate("RestaurantDetail", { restaurantId: restaurant.id });

@@ -9,7 +9,7 @@ import { radii, spacing } from "@/constants/layout";
 import { createStylesHook } from "@/contexts/ThemeContext";
 import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useFormatters } from "@/hooks/useFormatters";
-import { hasEnded, type OfferPhase } from "@/utils/offerPhase";
+import type { OfferPhase } from "@/utils/offerPhase";
 import { formatClockTime } from "@/utils/tiraneTime";
 
 import { formatCountdown } from "./formatCountdown";
@@ -26,10 +26,10 @@ export function OfferTimePanel({ offer, phase }: { offer: OfferDetail; phase: Of
   if (phase === "active" && offer.type === "last_minute") return <Countdown offer={offer} timeWindow={timeWindow} />;
 
   return (
-    <View accessible aria-live="polite" style={[styles.panel, styles.row, hasEnded(phase) && styles.endedPanel]}>
+    <View accessible aria-live="polite" style={[styles.panel, styles.row, phase !== "active" && styles.inactivePanel]}>
       <Illustration name={phase === "soldOut" ? "plate" : "clock"} size={40} />
       <View style={styles.labels}>
-        <Text variant="heading" color={hasEnded(phase) ? "text" : "primary"}>
+        <Text variant="heading" color={phase === "active" ? "primary" : "text"}>
           {t(`offer.phases.${phase}`)}
         </Text>
         <Text variant="caption" color="textMuted">
@@ -72,7 +72,7 @@ function Countdown({ offer, timeWindow }: { offer: OfferDetail; timeWindow: stri
 
 const useStyles = createStylesHook((colors) => ({
   panel: { padding: 14, borderRadius: radii.card, backgroundColor: colors.primaryTint },
-  endedPanel: { backgroundColor: colors.field },
+  inactivePanel: { backgroundColor: colors.field },
   countdownPanel: { gap: 10, backgroundColor: colors.warningTint },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   labels: { flex: 1 },

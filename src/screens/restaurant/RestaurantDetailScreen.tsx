@@ -51,7 +51,6 @@ interface RestaurantContentProps {
 
 function RestaurantContent({ restaurant, menuQuery, menuItemId }: RestaurantContentProps): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const { topBarHeight } = useDetailLayout();
   const offers = useUnexpiredOffers(restaurant.offers);
   const sections = menuQuery.data?.sections;
@@ -69,9 +68,10 @@ function RestaurantContent({ restaurant, menuQuery, menuItemId }: RestaurantCont
       <>
         {index > 0 && <RowSeparator row={row} />}
         <MenuItemRow row={row} categoryId={categoryId} isHighlighted={row.menuItem.id === menuItemId} />
+        {index === rows.length - 1 && <BottomSpacer />}
       </>
     ),
-    [categoryId, menuItemId],
+    [categoryId, menuItemId, rows.length],
   );
 
   const hoursAction: SheetAction = {
@@ -99,14 +99,18 @@ function RestaurantContent({ restaurant, menuQuery, menuItemId }: RestaurantCont
         maintainVisibleContentPosition={{ disabled: true }}
         scrollEventThrottle={16}
         bounces={false}
-        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
         ListHeaderComponent={
           <>
             <RestaurantHeader restaurant={restaurant} offers={offers} onOpenHours={hoursAction.onPress} />
             <View style={rows.length > 0 && styles.tabsSlot}>{!areTabsPinned && tabs}</View>
           </>
         }
-        ListEmptyComponent={<MenuFallback query={menuQuery} />}
+        ListEmptyComponent={
+          <>
+            <MenuFallback query={menuQuery} />
+            <BottomSpacer />
+          </>
+        }
       />
       {areTabsPinned && <View style={[styles.pinnedTabs, { top: topBarHeight }]}>{tabs}</View>}
       <HoursSheet hours={restaurant.hours} isOpen={isHoursOpen} onClose={() => setIsHoursOpen(false)} />
@@ -122,6 +126,11 @@ function RowSeparator({ row }: { row: MenuRow }): ReactNode {
   ) : (
     <Divider style={styles.divider} />
   );
+}
+
+/** Part of the last row, because `scrollToIndex` stops short of the list's own padding. */
+function BottomSpacer(): ReactNode {
+  return <View style={{ height: useSafeAreaInsets().bottom + spacing.lg }} />;
 }
 
 function MenuFallback({ query }: { query: UseQueryResult<PublicMenu> }): ReactNode {

@@ -75,6 +75,11 @@ export function createDevicePushService(): PushService {
       return toRegistration(await Notifications.getDevicePushTokenAsync());
     },
 
+    async unregister() {
+      await Notifications.dismissAllNotificationsAsync();
+      await Notifications.unregisterForNotificationsAsync();
+    },
+
     onTokenChange(listener) {
       const subscription = Notifications.addPushTokenListener((token) => listener(toRegistration(token)));
       return () => subscription.remove();

@@ -19,6 +19,8 @@ export interface PushService {
   requestPermission: () => Promise<PushPermission>;
   /** Registers this phone with APNs or FCM. */
   register: () => Promise<PushRegistration>;
+  /** Removes the delivered pushes and stops further ones until the next `register`. */
+  unregister: () => Promise<void>;
   onTokenChange: (listener: (registration: PushRegistration) => void) => () => void;
   /** Also emits, once, a tap that happened before the subscription, such as the one that launched the app. */
   onReceive: (listener: (event: PushEvent) => void) => () => void;
