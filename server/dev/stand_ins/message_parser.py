@@ -12,7 +12,7 @@ TIME_RANGE = re.compile(r"(\d\d?:\d\d) ?[-–] ?(\d\d?:\d\d)")
 THOUSANDS_SUFFIX = re.compile(r"(?<=\d) ?mij[eë]\b")
 FILLER_WORDS = re.compile(
     r"(?:a|an|the|to|for|at|on|of|as|with|and|my|our|it|is|its|s|new|please|price|dish|menu|"
-    r"nje|ne|te|e|i|per|me|si|tek|dhe|time|re|lutem|cmim\w*|pjate\w*|menu\w+)",
+    r"nje|ne|te|e|i|per|me|si|tek|dhe|time|re|lutem|cmim\w*|pjate\w*|gatim\w*|menu\w+)",
     re.IGNORECASE,
 )
 

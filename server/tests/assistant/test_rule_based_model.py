@@ -59,6 +59,7 @@ async def infer_intent(message, history_texts=(), language="en"):
         ("Daily Dish: fish soup 300 L", SOUP_OFFER | {"is_daily_dish": True}),
         ("Add a dish", {"kind": "menu_item"}),
         ("Shto një pjatë", {"kind": "menu_item"}),
+        ("Shto një gatim", {"kind": "menu_item"}),
         ("Add fish soup to the menu for 300 lek", SOUP_ITEM),
         ("Shto supë peshku 300 lekë te Supa", SOUP_ITEM | {"section_name": {"sq": "Supa", "en": "Soups"}}),
         ("drekë nën 500 lekë", {"kind": "search", "max_price": 500}),
