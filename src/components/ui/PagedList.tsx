@@ -29,8 +29,11 @@ export function PagedList<Row>({
   const refreshControl = useRefreshControl(onRefresh);
   const hasPageError = query.isFetchNextPageError && !query.isFetching;
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage) return;
+    // Cancelling a refetch in flight would lose the live event that started it.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return (
