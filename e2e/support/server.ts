@@ -41,18 +41,29 @@ export async function startServer() {
     spawn(PYTHON, ["-m", name], { env, stdio: ["ignore", "ignore", "inherit"] }),
   );
   const exits = processes.map((child) => once(child, "exit"));
-  await expect(async () => expect((await fetch(`${url}/health`)).ok).toBe(true)).toPass({ intervals: [200] });
+
+  async function stopServer() {
+    for (const child of processes) child.kill("SIGKILL");
+    await Promise.all(exits);
+    await runModule("dev.database", "drop");
+    await rm(env.MEDIA_DIRECTORY, { recursive: true });
+  }
+
+  try {
+    await expect(async () => expect((await fetch(`${url}/health`)).ok).toBe(true)).toPass({
+      intervals: [200],
+      timeout: 60_000,
+    });
+  } catch (error) {
+    await stopServer();
+    throw error;
+  }
 
   return {
     url,
     getTime: () => new Date(Date.now() + clockOffsetMs),
     emptyDatabase: () => runPython("-c", EMPTY_DATABASE_SCRIPT, databaseUrl.href),
     loadSampleData: () => runModule("dev.seed"),
-    async stop() {
-      for (const child of processes) child.kill("SIGKILL");
-      await Promise.all(exits);
-      await runModule("dev.database", "drop");
-      await rm(env.MEDIA_DIRECTORY, { recursive: true });
-    },
+    stop: stopServer,
   };
 }
