@@ -103,3 +103,25 @@ test("scrolling reaches each of 45 offers at one coordinate", async ({ page, api
     expect(seenTitles.size).toBe(45);
   }).toPass({ intervals: [200] });
 });
+
+test("clearing the category in the compact header returns to the top of the cached feed", async ({
+  page,
+  api,
+  openApp,
+  t,
+}) => {
+  const owner = await api.signInAsOwner();
+  await publishNumberedOffers(owner, await owner.createRestaurant(), 12);
+  const pizzaPills = page.getByRole("checkbox", { name: "Pizza" });
+  await openApp();
+  await page.getByText(t("home.nearbyOffers")).waitFor();
+  await pizzaPills.click();
+  await page.getByText(t("home.nearbyOffers")).hover();
+  await page.mouse.wheel(0, 400);
+  await expect(pizzaPills).toHaveCount(2);
+
+  await pizzaPills.last().click();
+
+  await expect(page.getByText(t("home.greetings.lunch"))).toBeInViewport();
+  await expect(pizzaPills).toHaveCount(1);
+});

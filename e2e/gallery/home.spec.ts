@@ -2,6 +2,7 @@ import { expect, failRequests, stallRequests, test } from "../support/gallery";
 import { moveNorth } from "../support/geography";
 
 const LISTS = /\/(offers|menu-items)\?/;
+const FULL_MENU_ITEM_LIST = /\/menu-items\?(?!.*onePerRestaurant)/;
 const ROME = { lat: 41.9, lng: 12.5 };
 
 function getButton(page, name) {
@@ -108,8 +109,15 @@ test("home for an owner, with the longest content", async ({ page, api, openApp,
   await scrollFeed(page, 2000);
   await capture("home-longest");
 
+  const menuItemsLink = getButton(page, t("home.seeAllOf", { section: t("home.nearbyMenuItems") }));
+  await stallRequests(page, FULL_MENU_ITEM_LIST);
+  await menuItemsLink.click();
+  await capture("nearby-menu-items-loading");
+
+  await getButton(page, t("common.back")).click();
+  await page.unroute(FULL_MENU_ITEM_LIST);
   await failRequests(page, LISTS);
-  await getButton(page, t("home.seeAllOf", { section: t("home.nearbyMenuItems") })).click();
+  await menuItemsLink.click();
   await expect(page.getByText(t("common.loadFailed"))).toBeVisible();
   await capture("nearby-menu-items-error");
 

@@ -70,12 +70,15 @@ function OfferTiming({ offer }: { offer: OfferSummary }): ReactNode {
   const { t } = useTranslation();
   const { text } = useOfferTiming(offer);
   const isLastMinute = offer.type === "last_minute";
+  // No-break spaces make the quantity wrap as a whole.
+  const quantityText =
+    offer.quantity !== null && t("common.quantityLeft", { count: offer.quantity }).replace(/ /g, "\u00A0");
   const color = isLastMinute ? "warning" : "textMuted";
   return (
     <View style={styles.row}>
       <Icon name={isLastMinute ? "flash" : "time-outline"} size={14} color={color} />
       <Text variant={isLastMinute ? "captionStrong" : "caption"} color={color} style={styles.shrinking}>
-        {joinDetails(text, offer.quantity !== null && t("common.quantityLeft", { count: offer.quantity }))}
+        {joinDetails(text, quantityText)}
       </Text>
     </View>
   );

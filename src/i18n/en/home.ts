@@ -22,8 +22,8 @@ export const home = {
   empty: {
     title: "No offers nearby",
     categoryTitle: "No {{category}} offers nearby",
-    message: "Nothing within {{radius}} km right now. Try looking a little further.",
-    maxRadiusMessage: "Nothing within {{radius}} km right now. Check back later, or try another city.",
+    message: "Nothing within {{radius}}\u00A0km right now. Try looking a little further.",
+    maxRadiusMessage: "Nothing within {{radius}}\u00A0km right now. Check back later, or try another city.",
     clearCategory: "Show all categories",
     dailyDishes: "No Daily Dish nearby",
     menuItems: "No menus nearby",

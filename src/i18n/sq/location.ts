@@ -2,7 +2,7 @@ import type { location as en } from "../en/location";
 
 export const location: typeof en = {
   currentLocation: "Vendndodhja jote",
-  outsideAlbania: "Jashtë Shqipërisë",
+  outsideAlbania: "Jashtë vendit",
   withinRadius: "Brenda {{radius}} km",
   withinRadiusOfCentre: "{{radius}} km nga qendra",
   change: "Ndrysho vendndodhjen ose largësinë",
@@ -11,7 +11,7 @@ export const location: typeof en = {
   chooseAnotherCity: "Zgjidh një qytet tjetër",
   browseTirana: "Shiko Tiranën",
   failures: {
-    denied: "Pjata nuk ka leje të përdorë vendndodhjen tënde.",
+    denied: "Mungon leja për vendndodhjen.",
     unavailable: "Nuk të gjetëm dot. Kontrollo nëse vendndodhja e telefonit është aktive.",
   },
   sheet: {

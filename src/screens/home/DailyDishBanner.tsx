@@ -1,3 +1,4 @@
+import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
@@ -7,11 +8,11 @@ import { DiscountBadge } from "@/components/DiscountBadge";
 import { Photo } from "@/components/Photo";
 import { PriceTag } from "@/components/PriceTag";
 import { BrandGradient } from "@/components/ui/BrandGradient";
-import { Illustration } from "@/components/ui/Illustration";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { getCategoryStyle } from "@/constants/categories";
 import { lightColors } from "@/constants/colors";
+import { illustrations } from "@/constants/illustrations";
 import { radii, spacing } from "@/constants/layout";
 import { useCategory } from "@/hooks/categories";
 import { useFormatters } from "@/hooks/useFormatters";
@@ -71,7 +72,7 @@ function BannerPlate({ categoryId }: { categoryId: string | undefined }): ReactN
   return (
     <View style={styles.halo}>
       <View style={[styles.plate, { backgroundColor: lightColors[tint] }]}>
-        <Illustration name={illustration} size={96} />
+        <Image accessibilityLabel="" source={illustrations[illustration]} style={styles.illustration} />
       </View>
     </View>
   );
@@ -87,7 +88,7 @@ const styles = StyleSheet.create({
     paddingRight: 18,
     paddingVertical: 14,
   },
-  besidePlate: { width: "58%", paddingRight: 0 },
+  besidePlate: { width: "57%", paddingRight: 0 },
   discount: { alignSelf: "flex-start", marginBottom: "auto" },
   title: { marginTop: spacing.sm, fontSize: 20, lineHeight: 25 },
   details: { flexDirection: "row" },
@@ -95,14 +96,16 @@ const styles = StyleSheet.create({
   distance: { flexShrink: 0 },
   halo: {
     position: "absolute",
-    left: "55%",
+    right: "-10%",
+    width: "54%",
+    aspectRatio: 1,
     padding: 14,
     borderRadius: radii.full,
     backgroundColor: lightColors.onDarkFaint,
   },
+  illustration: { width: "74%", height: "74%" },
   plate: {
-    width: 152,
-    height: 152,
+    flex: 1,
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 11,

@@ -9,7 +9,12 @@ const DURRES = { kind: "locality", name: "Durrës", label: "Durrës", area: null
 const VLORE = { kind: "locality", name: "Vlorë", label: "Vlorë", area: null, lat: 40.4667, lng: 19.4897 };
 
 beforeEach(() => {
-  apiMock.onGet("/geocode").reply(({ params }) => [200, { "": [DURRES], vlora: [VLORE] }[params.q ?? ""] ?? []]);
+  apiMock
+    .onGet("/geocode")
+    .reply(({ params }) => [
+      200,
+      { "": [DURRES], vlora: [VLORE], Rruga: [{ ...DURRES, kind: "address" }] }[params.q ?? ""] ?? [],
+    ]);
 });
 
 async function pressButton(name) {
@@ -69,10 +74,10 @@ it("lists the main cities when no position arrives", async () => {
   expect(await screen.findByText("Durrës")).toBeOnTheScreen();
 });
 
-it("says when no city matches", async () => {
+it.each(["Atlantis", "Rruga"])("says that no city matches %s", async (searchText) => {
   await refusePermission();
 
-  fireEvent.changeText(await screen.findByLabelText("Search for a city or town"), "Atlantis");
+  fireEvent.changeText(await screen.findByLabelText("Search for a city or town"), searchText);
 
   expect(await screen.findByText("No such city found")).toBeOnTheScreen();
 });
