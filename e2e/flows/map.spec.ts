@@ -85,3 +85,21 @@ test("one pan makes one request, and My location returns to the phone", async ({
   await page.getByRole("button", { name: "My location" }).click();
   await expect(getMarker(page, "Piceri Vatra")).toBeInViewport();
 });
+
+test("a pin's sheet closes when it is dragged down", async ({ page, api, openApp, t }) => {
+  const owner = await api.signInAsOwner();
+  await owner.publishOffer(await owner.createRestaurant());
+  await openApp();
+  await openTab(page, t, "Map");
+  await getMarker(page, "Piceri Vatra").click();
+  const sheet = page.getByTestId("map-sheet");
+  await expect(sheet.getByText("Pizza Margherita")).toBeVisible();
+  await expect(sheet).toBeInViewport({ ratio: 0.99 });
+
+  await sheet.hover({ position: { x: 4, y: 4 } });
+  await page.mouse.down();
+  await page.mouse.move(4, page.viewportSize().height - 60, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(sheet).toBeHidden();
+});

@@ -39,7 +39,7 @@ export function MapPin(props: MapPinProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const headSize = isSelected ? SELECTED_HEAD_SIZE : HEAD_SIZE;
-  const backgroundColor = isSelected ? colors.primary : colors.raisedSurface;
+  const backgroundColor = isSelected ? colors.primary : colors.onDark;
   return (
     <View style={[styles.pin, getPinSize(props)]}>
       <View style={[styles.head, { width: headSize, height: headSize, backgroundColor }]}>

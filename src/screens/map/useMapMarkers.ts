@@ -8,7 +8,7 @@ import { useFormatters } from "@/hooks/useFormatters";
 import type { MapMarker, MapViewport } from "@/services/map/types";
 import { joinDetails } from "@/utils/format";
 
-import { type Cluster, type ClusterIndex, listVisibleItems } from "./clustering";
+import { type Cluster, type ClusterIndex, getExpansionZoom, listClusterPins, listVisibleItems } from "./clustering";
 import { buildClusterMarker } from "./ClusterMarker";
 import { formatPinBadge } from "./pinBadge";
 
@@ -55,9 +55,15 @@ export function useMapMarkers({
     return { ...buildClusterMarker(cluster, label), zIndex: Z_INDEX.cluster, onPress: () => onClusterPress(cluster) };
   }
 
+  function isCoveredBySelectedPin(cluster: Cluster): boolean {
+    return (
+      getExpansionZoom(index, cluster) === null && listClusterPins(index, cluster).some((pin) => pin === selectedPin)
+    );
+  }
+
   const { pins, clusters } = listVisibleItems(index, viewport);
   return [
-    ...clusters.map(convertCluster),
+    ...clusters.filter((cluster) => !isCoveredBySelectedPin(cluster)).map(convertCluster),
     ...pins.filter((pin) => pin.id !== selectedPin?.id).map(convertPin),
     ...(selectedPin ? [{ ...convertPin(selectedPin), zIndex: Z_INDEX.selectedPin }] : []),
   ];

@@ -38,9 +38,13 @@ function emitMapEvent(name, nativeEvent = {}) {
   act(() => getHostView("RNMapsMapView").props[name]({ nativeEvent }));
 }
 
-function renderMap(props = {}) {
+function renderUnreadyMap(props) {
   render(<NativeMapView initialCamera={CAMERA} {...props} />, { wrapper: ThemeProvider });
   fireEvent(screen.getByTestId("map"), "layout", { nativeEvent: { layout: { width: 256, height: 512 } } });
+}
+
+function renderMap(props = {}) {
+  renderUnreadyMap(props);
   emitMapEvent("onMapReady");
 }
 
@@ -62,6 +66,15 @@ describe("camera", () => {
     renderMap({ onViewportChange });
 
     expect(onViewportChange.mock.calls).toEqual([[expect.objectContaining(CAMERA)]]);
+  });
+
+  it("ignores a region change before the map is ready", () => {
+    const onViewportChange = jest.fn();
+    renderUnreadyMap({ onViewportChange });
+
+    emitMapEvent("onRegionChangeComplete", { region: PANNED_REGION });
+
+    expect(onViewportChange).not.toHaveBeenCalled();
   });
 
   it("reports the centre, zoom and bounds of a completed region change", () => {

@@ -48,6 +48,7 @@ export function NativeMapView({
   const mapRef = useRef<MapView>(null);
   const [size, setSize] = useState<MapSize | null>(null);
   const [camera, setCamera] = useState(initialCamera);
+  const readyMapRef = useRef<MapView>(null);
 
   useImperativeHandle(ref, () => ({
     moveCamera(nextCamera) {
@@ -91,8 +92,14 @@ export function NativeMapView({
           showsMyLocationButton={false}
           showsPointsOfInterests={false}
           showsIndoors={false}
-          onMapReady={() => reportViewport(buildViewport(camera, size))}
-          onRegionChangeComplete={(region) => reportViewport(convertToViewport(region, size))}
+          onMapReady={() => {
+            readyMapRef.current = mapRef.current;
+            reportViewport(buildViewport(camera, size));
+          }}
+          onRegionChangeComplete={(region) => {
+            // Until it is ready, a map may still be at its default region instead of `initialRegion`.
+            if (readyMapRef.current === mapRef.current) reportViewport(convertToViewport(region, size));
+          }}
           onPress={({ nativeEvent }) => {
             // A marker's press event bubbles to the map.
             if (nativeEvent.action !== "marker-press") onPress?.();
