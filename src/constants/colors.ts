@@ -84,8 +84,8 @@ export const darkColors: Colors = {
   greenTint: "#174634",
   blueTint: "#173E57",
   pinkTint: "#55232F",
-  mapLand: "#16201E",
-  mapRoad: "#2E3C39",
-  mapPark: "#173527",
-  mapWater: "#14303F",
+  mapLand: "#090E0D",
+  mapRoad: "#1F2A28",
+  mapPark: "#10271C",
+  mapWater: "#0F2735",
 };
