@@ -1,23 +1,32 @@
 import type { ReactNode } from "react";
-import { ErrorBoundary } from "react-error-boundary";
+import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 
 import { CrashScreen } from "@/components/layout/CrashScreen";
+import { useNativeAppearance } from "@/hooks/useNativeAppearance";
 import { useStartup } from "@/hooks/useStartup";
 import { RootNavigation } from "@/navigation/RootNavigation";
+import { scrubError } from "@/services/crashReporter/scrubError";
 import type { Services } from "@/services/types";
 
 import { AppProviders } from "./AppProviders";
 
+// An uncaught render error bypasses the global error handler, and its message goes into the native crash report.
+function rethrowScrubbedError({ error }: FallbackProps): never {
+  throw scrubError(error);
+}
+
 export function App({ services }: { services: Services }): ReactNode {
   const isReady = useStartup(services);
-  // The splash screen stays until the first view is rendered.
+  useNativeAppearance();
   if (!isReady) return null;
 
   return (
-    <AppProviders services={services}>
-      <ErrorBoundary FallbackComponent={CrashScreen} onError={(error) => services.crashReporter.recordError(error)}>
-        <RootNavigation />
-      </ErrorBoundary>
-    </AppProviders>
+    <ErrorBoundary fallbackRender={rethrowScrubbedError}>
+      <AppProviders services={services}>
+        <ErrorBoundary FallbackComponent={CrashScreen} onError={(error) => services.crashReporter.recordError(error)}>
+          <RootNavigation />
+        </ErrorBoundary>
+      </AppProviders>
+    </ErrorBoundary>
   );
 }

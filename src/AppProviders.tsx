@@ -13,7 +13,7 @@ import { i18n } from "@/i18n";
 import type { Services } from "@/services/types";
 
 export function AppProviders({ services, children }: { services: Services; children: ReactNode }): ReactNode {
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(() => createQueryClient(services.crashReporter));
   useEffect(() => clearPrivateDataOnSignOut(queryClient), [queryClient]);
 
   return (

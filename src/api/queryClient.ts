@@ -1,5 +1,6 @@
-import { QueryClient } from "@tanstack/react-query";
+import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
 
+import type { CrashReporter } from "@/services/crashReporter/types";
 import { useAuthStore } from "@/stores/authStore";
 
 import { ApiError } from "./errors";
@@ -37,8 +38,15 @@ function shouldRetry(failureCount: number, error: Error): boolean {
   return failureCount < 1 && error instanceof ApiError && error.code === "network";
 }
 
-export function createQueryClient(): QueryClient {
+export function createQueryClient(crashReporter: CrashReporter): QueryClient {
+  // A bad connection, an outage and a refused input are not bugs.
+  function reportUnexpectedError(error: Error): void {
+    if (!(error instanceof ApiError) || error.code === "internal_error") crashReporter.recordError(error);
+  }
+
   return new QueryClient({
+    queryCache: new QueryCache({ onError: reportUnexpectedError }),
+    mutationCache: new MutationCache({ onError: reportUnexpectedError }),
     defaultOptions: {
       queries: { staleTime: STALE_TIME_MS, retry: shouldRetry },
       // A paused mutation would publish later, when the owner no longer expects it.

@@ -2,6 +2,7 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import NetInfo from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { loadAsync } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 
@@ -11,6 +12,9 @@ import { fontAssets } from "@/constants/typography";
 import type { Services } from "@/services/types";
 import { useLocationStore } from "@/stores/locationStore";
 import { usePreferencesStore } from "@/stores/preferencesStore";
+
+// At module scope, because an effect can run after the automatic hide.
+void SplashScreen.preventAutoHideAsync();
 
 function observeDeviceState(): void {
   // The default reachability probe calls a third party's host.
@@ -45,5 +49,8 @@ export function useStartup(services: Services): boolean {
   useEffect(() => {
     void initializeApp(services).then(() => setIsReady(true));
   }, [services]);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
   return isReady;
 }
