@@ -23,6 +23,10 @@ export function useUpdateUserMutation(): UseMutationResult<User, Error, UserUpda
     mutationFn: updateUser,
     // One at a time, so that an older response cannot overwrite a newer one.
     scope: { id: "user" },
-    onSuccess: (user) => queryClient.setQueryData(USER_KEY, user),
+    async onSuccess(user) {
+      // A read that started before the update would bring the old values back.
+      await queryClient.cancelQueries({ queryKey: USER_KEY });
+      queryClient.setQueryData(USER_KEY, user);
+    },
   });
 }

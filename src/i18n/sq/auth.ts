@@ -5,9 +5,9 @@ export const auth: typeof en = {
     title: "Hyr në Pjata",
     message: "Shkruaj emailin dhe të dërgojmë një kod. Je këtu për herë të parë? I njëjti kod të hap llogarinë.",
     label: "Emaili",
-    placeholder: "emri@shembull.al",
+    placeholder: "emri@example.com",
     submit: "Dërgo kodin",
-    enterExistingCode: "E kam tashmë një kod",
+    enterExistingCode: "Kam tashmë një kod",
     privacy: "Si i përdorim të dhënat e tua",
   },
   code: {

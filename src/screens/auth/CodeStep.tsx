@@ -7,6 +7,7 @@ import { ScreenIntro } from "@/components/layout/ScreenIntro";
 import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
 import { Text } from "@/components/ui/Text";
+import { TextLink } from "@/components/ui/TextLink";
 import { spacing } from "@/constants/layout";
 import { useSignInMutation } from "@/hooks/auth";
 import { useBackOverride } from "@/hooks/useBackOverride";
