@@ -39,7 +39,7 @@ export const dashboard = {
   statesLabel: "Offers",
   states: { active: "Active", scheduled: "Scheduled", draft: "Drafts", ended: "Ended" },
   empty: {
-    active: { title: "Nothing on offer right now", message: "Publish an offer, and diners nearby see it at once." },
+    active: { title: "Nothing on offer right now", message: "Your offers show up here while they’re running." },
     scheduled: { title: "Nothing scheduled", message: "Give a new offer a later start, and it goes live by itself." },
     draft: { title: "No drafts", message: "Save an unfinished offer as a draft, and it waits for you here." },
     ended: { title: "No ended offers yet", message: "When an offer ends, you can post it again from here." },

@@ -41,7 +41,7 @@ export const dashboard: typeof en = {
   statesLabel: "Ofertat",
   states: { active: "Aktive", scheduled: "Planifikuar", draft: "Drafte", ended: "Mbaruar" },
   empty: {
-    active: { title: "Asnjë ofertë aktive", message: "Publiko një ofertë dhe klientët pranë teje e shohin menjëherë." },
+    active: { title: "Asnjë ofertë aktive", message: "Ofertat e tua shfaqen këtu sa kohë që janë aktive." },
     scheduled: {
       title: "Asnjë ofertë e planifikuar",
       message: "Cakto një orë të mëvonshme dhe oferta publikohet vetë.",

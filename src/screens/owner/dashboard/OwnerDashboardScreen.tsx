@@ -1,5 +1,5 @@
 import { CommonActions, type StaticScreenProps, useNavigation } from "@react-navigation/native";
-import { type ReactNode, useEffect } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { OfferState } from "@/api/ownedOffers";
@@ -11,8 +11,8 @@ import { IconButton } from "@/components/ui/IconButton";
 import { QueryFallback } from "@/components/ui/QueryFallback";
 import { useOwnedRestaurantsQuery } from "@/hooks/ownedRestaurants";
 import { useUserQuery } from "@/hooks/user";
+import { useRestaurantParam } from "@/hooks/useRestaurantParam";
 import { useSelectedRestaurant } from "@/hooks/useSelectedRestaurant";
-import { selectRestaurant } from "@/stores/ownerStore";
 
 import { DashboardSkeleton } from "./DashboardSkeleton";
 import { RestaurantDashboard } from "./RestaurantDashboard";
@@ -26,13 +26,7 @@ export function OwnerDashboardScreen({ route }: OwnerDashboardScreenProps): Reac
   const restaurantsQuery = useOwnedRestaurantsQuery();
   const restaurant = useSelectedRestaurant();
   const { restaurantId, offerState = "active" } = route.params ?? {};
-
-  useEffect(() => {
-    if (!restaurantId) return;
-    selectRestaurant(restaurantId);
-    // Cleared, so that the same id takes effect again after the owner has switched restaurants.
-    navigation.dispatch(CommonActions.setParams({ restaurantId: undefined }));
-  }, [restaurantId, navigation]);
+  useRestaurantParam(restaurantId);
 
   return (
     <Screen isGrouped>

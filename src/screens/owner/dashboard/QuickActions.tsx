@@ -51,7 +51,7 @@ function QuickAction({ illustration, label, onPress }: QuickActionProps): ReactN
   return (
     <Touchable onPress={onPress} style={styles.action}>
       <Illustration name={illustration} size={34} />
-      <Text variant="captionStrong" align="center" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="captionStrong" align="center" numberOfLines={label.includes(" ") ? 2 : 1} adjustsFontSizeToFit>
         {label}
       </Text>
     </Touchable>
@@ -59,12 +59,12 @@ function QuickAction({ illustration, label, onPress }: QuickActionProps): ReactN
 }
 
 const useStyles = createStylesHook((colors) => ({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  row: { flexDirection: "row", gap: spacing.sm },
   action: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: "center",
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.xxs,
     paddingVertical: 10,
     borderRadius: radii.card,
     backgroundColor: colors.surface,

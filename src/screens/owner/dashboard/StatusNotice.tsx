@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { OwnedRestaurant } from "@/api/ownedRestaurants";
 import { Button } from "@/components/ui/Button";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { radii, spacing } from "@/constants/layout";
-import { useServices } from "@/contexts/ServicesContext";
 import { useTheme } from "@/contexts/ThemeContext";
 import { usePublishRestaurantMutation } from "@/hooks/ownedRestaurants";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { useOpenPublicPage } from "@/hooks/useOpenPublicPage";
 import { showErrorToast, showToast } from "@/stores/toastStore";
 
 /** Explains why diners cannot see the restaurant. Renders nothing while it is live. */
@@ -21,14 +21,14 @@ export function StatusNotice({ restaurant }: { restaurant: OwnedRestaurant }): R
 
 function SuspendedNotice({ reason }: { reason: string | null }): ReactNode {
   const { t } = useTranslation();
-  const { apiUrl } = useServices();
+  const openPublicPage = useOpenPublicPage();
   return (
     <Notice tone="danger" icon="ban" title={t("dashboard.suspended.title")} message={t("dashboard.suspended.message")}>
       {reason ? <Text variant="caption">{t("dashboard.suspended.reason", { reason })}</Text> : null}
       <Button
         label={t("dashboard.suspended.action")}
         isCompact
-        onPress={() => void Linking.openURL(`${apiUrl}/contact`)}
+        onPress={() => openPublicPage("contact")}
         style={styles.action}
       />
     </Notice>

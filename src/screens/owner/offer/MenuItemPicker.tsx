@@ -7,6 +7,7 @@ import { PriceTag } from "@/components/PriceTag";
 import { ThumbnailRow } from "@/components/ThumbnailRow";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { ListRow } from "@/components/ui/ListRow";
 import { TextField } from "@/components/ui/TextField";
 import { useFormatters } from "@/hooks/useFormatters";
 
@@ -27,6 +28,24 @@ export function MenuItemPicker({ menuItems, categoryId, onSelect }: MenuItemPick
   const [query, setQuery] = useState("");
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const matches = searchMenuItems(menuItems, query);
+  const hasPhotos = menuItems.some((menuItem) => menuItem.photoKey);
+
+  function renderRow(menuItem: OwnedMenuItem): ReactNode {
+    const name = localizeText(menuItem.name);
+    const rowProps = { trailing: <PriceTag priceLek={menuItem.priceLek} />, onPress: () => onSelect(menuItem) };
+    if (!hasPhotos) return <ListRow key={menuItem.id} label={name} {...rowProps} />;
+    return (
+      <ThumbnailRow
+        key={menuItem.id}
+        imageKey={menuItem.photoKey}
+        categoryId={categoryId}
+        imageSize={48}
+        title={name}
+        style={styles.row}
+        {...rowProps}
+      />
+    );
+  }
 
   return (
     <>
@@ -41,18 +60,7 @@ export function MenuItemPicker({ menuItems, categoryId, onSelect }: MenuItemPick
         onChangeText={setQuery}
       />
       <View>
-        {matches.slice(0, visibleCount).map((menuItem) => (
-          <ThumbnailRow
-            key={menuItem.id}
-            imageKey={menuItem.photoKey}
-            categoryId={categoryId}
-            imageSize={48}
-            title={localizeText(menuItem.name)}
-            trailing={<PriceTag priceLek={menuItem.priceLek} />}
-            onPress={() => onSelect(menuItem)}
-            style={styles.row}
-          />
-        ))}
+        {matches.slice(0, visibleCount).map(renderRow)}
         {matches.length === 0 && (
           <EmptyState
             layout="compact"

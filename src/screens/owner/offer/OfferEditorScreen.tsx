@@ -28,5 +28,5 @@ export function OfferEditorScreen({ route: { params } }: OfferEditorScreenProps)
   if (restaurant && (!offerId || offerQuery.data)) {
     return <OfferForm title={title} restaurant={restaurant} source={{ ...params, offer: offerQuery.data }} />;
   }
-  return <EditorFallback title={title} dismissal="close" query={restaurant ? offerQuery : restaurantsQuery} />;
+  return <EditorFallback title={title} query={restaurant ? offerQuery : restaurantsQuery} />;
 }

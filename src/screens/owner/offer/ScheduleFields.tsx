@@ -39,8 +39,13 @@ export function ScheduleFields({ schedule, hours, onChange }: ScheduleFieldsProp
   // A picked time is complete input, so its error shows without a submit.
   const error = [...listTimeWindowErrors(timeWindow, "draft", now), ...errors].find(({ field }) => field in timeWindow);
 
-  function formatInstant(instant: Date): string {
-    return t("offerEditor.schedule.dayAndTime", { day: formatDay(instant), time: formatClockTime(instant) });
+  function formatInstant(instant: Date, time = formatClockTime(instant)): string {
+    return t("offerEditor.schedule.dayAndTime", { day: formatDay(instant), time });
+  }
+
+  function formatEnd(): string {
+    const isMidnight = end.getTime() === resolveClockTime(start, "24:00").getTime();
+    return isMidnight ? formatInstant(start, "24:00") : formatInstant(end);
   }
 
   function getClosedHint(): string | undefined {
@@ -70,7 +75,7 @@ export function ScheduleFields({ schedule, hours, onChange }: ScheduleFieldsProp
           <PickerField
             label={t("offerEditor.schedule.ends")}
             icon="time-outline"
-            value={formatInstant(end)}
+            value={formatEnd()}
             isInvalid={error?.field === "endsAt"}
             onPress={() => setOpenPicker("end")}
             style={styles.column}

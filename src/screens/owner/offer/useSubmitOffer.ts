@@ -6,9 +6,8 @@ import type { OwnedOffer } from "@/api/ownedOffers";
 import type { OwnedRestaurant } from "@/api/ownedRestaurants";
 import type { FormSubmission } from "@/components/form/useFormSubmission";
 import { invalidateChatDrafts, useConfirmDraftMutation } from "@/hooks/chatDrafts";
+import { useConfirmLargeDiscount } from "@/hooks/useConfirmLargeDiscount";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
-import { useFormatters } from "@/hooks/useFormatters";
-import { requestConfirmation } from "@/stores/confirmationStore";
 import { showToast } from "@/stores/toastStore";
 import { getCurrentTime } from "@/utils/clock";
 import { parsePrice } from "@/utils/parsePrice";
@@ -20,8 +19,6 @@ import { getOfferState, isPublished } from "./offerStates";
 import { useSaveOffer } from "./useSaveOffer";
 import { useShowPublishedToast } from "./useShowPublishedToast";
 
-const CONFIRMATION_DISCOUNT_PERCENT = 70;
-
 /** Returns a function that validates the form, confirms a large discount, saves the offer and leaves the editor. */
 export function useSubmitOffer(
   submission: FormSubmission<OfferFormValues>,
@@ -31,23 +28,17 @@ export function useSubmitOffer(
   const { t } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const { formatPrice } = useFormatters();
+  const confirmLargeDiscount = useConfirmLargeDiscount();
   const saveOffer = useSaveOffer(restaurant.id, source);
   const confirmDraftMutation = useConfirmDraftMutation();
   const showPublishedToast = useShowPublishedToast(restaurant);
   const markSaved = useDiscardGuard(submission.hasChanges);
 
   async function confirmDiscount(originalPriceLek: number | null, offerPriceLek: number): Promise<boolean> {
-    const percent = calculateDiscountPercent({ originalPriceLek, offerPriceLek }) ?? 0;
-    const isAlreadyConfirmed = isPublished(source.offer) && source.offer?.discountPercent === percent;
-    if (originalPriceLek === null || percent < CONFIRMATION_DISCOUNT_PERCENT || isAlreadyConfirmed) return true;
-    const prices = { originalPrice: formatPrice(originalPriceLek), offerPrice: formatPrice(offerPriceLek) };
-    return requestConfirmation({
-      title: t("offerEditor.largeDiscount.title", { percent }),
-      message: t("offerEditor.largeDiscount.message", prices),
-      confirmLabel: t("offerEditor.largeDiscount.confirm", prices),
-      cancelLabel: t("offerEditor.largeDiscount.cancel"),
-    });
+    const prices = { originalPriceLek, offerPriceLek };
+    const isAlreadyConfirmed =
+      isPublished(source.offer) && source.offer?.discountPercent === calculateDiscountPercent(prices);
+    return isAlreadyConfirmed || confirmLargeDiscount(prices);
   }
 
   function showSavedToast(savedOffer: OwnedOffer): void {
