@@ -7,11 +7,14 @@ const LONG_NAME =
 test("menu with drafts", async ({ page, api, server, openApp, t, capture }) => {
   await server.loadSampleData();
   const owner = await api.signIn("owner@example.com");
-  const [restaurant] = await owner.send("GET", "/me/restaurants");
+  const restaurant = (await owner.send("GET", "/me/restaurants")).find(({ name }) => name === "Piceri Vatra");
   await owner.createMenuItem(restaurant, { name: { sq: "Perime në zgarë", en: "" }, priceLek: 400 });
   await owner.createMenuItem(restaurant, { name: { sq: "Pica me ton", en: "Tuna pizza" }, translatedAuto: true });
   await openApp({ account: owner });
-  await openMenuEditor(page, t);
+  await page.getByRole("button", { name: t("dashboard.homeCard.live") }).click();
+  await page.getByRole("button", { name: t("dashboard.restaurant.switch", { name: "" }) }).click();
+  await page.getByRole("radio", { name: restaurant.name }).click();
+  await getButton(page, t("dashboard.quickActions.menu")).click();
   await getButton(page, t("menuEditor.scan")).waitFor();
   await capture("menu-editor");
 
@@ -25,7 +28,7 @@ test("menu with drafts", async ({ page, api, server, openApp, t, capture }) => {
   await capture("menu-editor-reorder-sections");
   await getButton(page, t("menuEditor.reorder.save")).click();
 
-  const translateButton = page.getByRole("button", { name: t("form.translate") });
+  const translateButton = getButton(page, t("menuEditor.translation.start", { total: 1 }));
   await failRequests(page, "**/menu/translate", "model_busy");
   await translateButton.click();
   await capture("menu-editor-ai-consent");
@@ -56,10 +59,10 @@ test("first menu", async ({ page, api, openApp, t, capture }) => {
   await page.getByRole("button", { name: `${t("menuEditor.section.label")}:` }).click();
   await capture("menu-item-editor-section-picker");
   await getButton(page, t("menuEditor.addSection")).click();
+  await capture("menu-editor-new-section");
   await getLanguageInput(page, t, t("menuEditor.section.name"), "sq").fill(
     "Gatime tradicionale të Shqipërisë së Mesme",
   );
-  await capture("menu-editor-new-section");
   await getButton(page, t("common.save")).click();
 
   await getLanguageInput(page, t, t("menuEditor.item.name"), "sq").fill(LONG_NAME);

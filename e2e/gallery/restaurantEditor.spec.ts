@@ -64,9 +64,13 @@ test("existing restaurant", async ({ page, api, server, openApp, t, capture }) =
   await capture("restaurant-editor-offline");
 });
 
-test("restaurant editor error", async ({ page, api, openApp, t, capture }) => {
+test("restaurant editor loading and error", async ({ page, api, openApp, t, capture }) => {
   await failRequests(page, "**/categories");
   await openApp({ account: await api.signInAsOwner() });
   await page.getByRole("button", { name: t("dashboard.homeCard.missing") }).click();
   await capture("restaurant-editor-error");
+
+  await stallRequests(page, "**/categories");
+  await getButton(page, t("common.retry")).click();
+  await capture("restaurant-editor-loading");
 });

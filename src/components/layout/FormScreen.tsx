@@ -50,7 +50,7 @@ export function FormScreen({
     const content = contentRef.current;
     if (!content || invalidFields.size === 0) return;
     void Promise.all([...invalidFields].map((field) => measureOffset(field, content))).then((offsets) =>
-      scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...offsets) - spacing.lg) }),
+      scrollRef.current?.scrollTo({ y: Math.max(0, Math.min(...offsets) - spacing.sm) }),
     );
   }, [failedSubmitCount, invalidFields]);
 
