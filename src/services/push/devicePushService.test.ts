@@ -51,14 +51,14 @@ it.each(PERMISSION_CASES)("maps the native permission %j to %s", async (response
 });
 
 it.each([
-  ["requestPermission", "requestPermissionsAsync"],
-  ["register", "getDevicePushTokenAsync"],
-])("%s creates the offers channel before it calls %s", async (method, nativeFunction) => {
+  ["requestPermission", Notifications.requestPermissionsAsync],
+  ["register", Notifications.getDevicePushTokenAsync],
+])("%s creates the offers channel first", async (method, nativeFunction) => {
   await createDevicePushService()[method]();
 
   const { lastCall, invocationCallOrder } = Notifications.setNotificationChannelAsync.mock;
   expect(lastCall[0]).toBe("offers");
-  expect(invocationCallOrder[0]).toBeLessThan(Notifications[nativeFunction].mock.invocationCallOrder[0]);
+  expect(invocationCallOrder[0]).toBeLessThan(nativeFunction.mock.invocationCallOrder[0]);
 });
 
 it("registers with the device's own token and platform", async () => {
