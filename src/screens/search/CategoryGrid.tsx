@@ -42,7 +42,7 @@ function CategoryTile({ category }: { category: Category }): ReactNode {
   return (
     <Touchable style={[styles.cell, styles.tile, { backgroundColor: colors[tint] }]} onPress={selectCategory}>
       <Illustration name={illustration} size={48} />
-      <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.1}>
+      <Text variant="captionStrong" align="center" numberOfLines={2} adjustsFontSizeToFit maxFontSizeMultiplier={1.1}>
         {localizeText(category.name)}
       </Text>
     </Touchable>
@@ -62,5 +62,12 @@ function CategoryGridSkeleton(): ReactNode {
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   cell: { flexBasis: "30%", flexGrow: 1 },
-  tile: { minHeight: TILE_HEIGHT, alignItems: "center", justifyContent: "center", gap: 6, borderRadius: radii.card },
+  tile: {
+    minHeight: TILE_HEIGHT,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    padding: spacing.xs,
+    borderRadius: radii.card,
+  },
 });
