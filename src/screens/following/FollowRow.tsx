@@ -54,12 +54,7 @@ export function FollowRow({ onUnfollow, onPress, trailing, ...rowProps }: Follow
           if (nativeEvent.actionName === "unfollow") onUnfollow();
         }}
         style={styles.row}
-        trailing={
-          <>
-            {trailing}
-            <Icon name="chevron-forward" size={18} color="textMuted" />
-          </>
-        }
+        trailing={trailing || <Icon name="chevron-forward" size={18} color="textMuted" />}
       />
     </Swipeable>
   );
