@@ -49,6 +49,6 @@ export function MenuSectionHeader({ section, onEdit, onAddItem }: MenuSectionHea
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: spacing.lg, paddingTop: 6 },
   title: { flex: 1, minHeight: heights.touchTarget, flexDirection: "row", alignItems: "center", gap: 6 },
-  name: { flexShrink: 1, paddingVertical: spacing.sm },
+  name: { flexShrink: 1, marginVertical: spacing.sm },
   emptyCard: { paddingVertical: spacing.lg },
 });
