@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import * as SplashScreen from "expo-splash-screen";
 
-import { apiMock } from "@/testing/apiMock";
-import { buildErrorResponse } from "@/testing/factories";
+import { apiMock, resetApiMock } from "@/testing/apiMock";
+import { deferReply } from "@/testing/deferReply";
+import { buildErrorResponse, PIZZA } from "@/testing/factories";
 import { pressControl } from "@/testing/interactions";
 import { renderApp } from "@/testing/renderApp";
 
@@ -46,27 +47,38 @@ it.each([
 });
 
 describe("a render error", () => {
-  const error = new Error("Map failed");
-  let crashReporter;
+  const error = new TypeError("Cannot render diner@example.com");
 
-  function FailingMapView() {
+  function throwError() {
     throw error;
   }
 
-  beforeEach(async () => {
-    jest.spyOn(console, "error").mockImplementation(() => {});
-    ({ crashReporter } = await renderApp({ route: ["Map"], services: { MapView: FailingMapView } }));
-  });
+  function renderFailingMap(services = {}) {
+    return renderApp({ route: ["Map"], services: { MapView: throwError, ...services } });
+  }
 
+  beforeEach(() => void jest.spyOn(console, "error").mockImplementation(() => {}));
   afterEach(() => console.error.mockRestore());
 
-  it("is reported", () => {
+  it("is reported", async () => {
+    const { crashReporter } = await renderFailingMap();
+
     expect(crashReporter.recordError).toHaveBeenCalledWith(error);
   });
 
-  it("returns to Home on Retry", async () => {
+  it("recovers from a malformed response on Retry", async () => {
+    const answerCategories = deferReply(apiMock.onGet("/categories"));
+    await renderApp();
+    await answerCategories(200, [{ ...PIZZA, name: null }]);
+    await screen.findByText("Something went wrong");
+    resetApiMock();
+
     await pressControl("Retry");
 
     expect(await screen.findByRole("tab", { name: "Home", selected: true })).toBeOnTheScreen();
+  });
+
+  it("loses its message when it escapes the crash screen", async () => {
+    await expect(renderFailingMap({ crashReporter: { recordError: throwError } })).rejects.toThrow(/^TypeError$/);
   });
 });

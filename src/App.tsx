@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 
-import { CrashScreen } from "@/components/layout/CrashScreen";
+import { CrashBoundary } from "@/components/layout/CrashBoundary";
 import { useNativeAppearance } from "@/hooks/useNativeAppearance";
 import { useStartup } from "@/hooks/useStartup";
 import { RootNavigation } from "@/navigation/RootNavigation";
@@ -23,9 +23,9 @@ export function App({ services }: { services: Services }): ReactNode {
   return (
     <ErrorBoundary fallbackRender={rethrowScrubbedError}>
       <AppProviders services={services}>
-        <ErrorBoundary FallbackComponent={CrashScreen} onError={(error) => services.crashReporter.recordError(error)}>
+        <CrashBoundary>
           <RootNavigation />
-        </ErrorBoundary>
+        </CrashBoundary>
       </AppProviders>
     </ErrorBoundary>
   );

@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { i18n } from "@/i18n";
+import { usePreferencesStore } from "@/stores/preferencesStore";
 
 import { apiMock } from "./apiMock";
 import { buildUser } from "./factories";
@@ -20,10 +21,18 @@ export async function requestCode(email = "diner@example.com") {
   await pressControl(i18n.t("auth.email.submit"));
 }
 
+/** Waits until the sign-in screen has closed and the account has the phone's language. */
+export function waitForSignIn() {
+  return waitFor(() => {
+    expect(screen.queryAllByLabelText(i18n.t("auth.code.label")).length).toBe(0);
+    expect(usePreferencesStore.getState().unsyncedChanges).toBeNull();
+  });
+}
+
 /** Signs in as `user` on the open sign-in screen. */
 export async function completeSignIn(user = buildUser()) {
   mockSignInRoutes(user);
   await requestCode(user.email);
   await fillInput(i18n.t("auth.code.label"), "123456");
-  await waitFor(() => expect(screen.queryByLabelText(i18n.t("auth.code.label"))).not.toBeOnTheScreen());
+  await waitForSignIn();
 }

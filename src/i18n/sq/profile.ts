@@ -29,7 +29,7 @@ export const profile: typeof en = {
     title: "Falënderime",
     message: "Pjata mbështetet në burime të hapura. Falënderojmë njerëzit që i krijuan.",
     localities: "Qytetet dhe qytezat · CC BY 4.0",
-    addresses: "Adresat © kontribuuesit e OpenStreetMap · ODbL",
+    addresses: "Adresat · ODbL\n© Kontribuuesit e OpenStreetMap",
     illustrations: "Ilustrimet © Microsoft · MIT",
     font: "Shkronjat · SIL OFL 1.1",
   },

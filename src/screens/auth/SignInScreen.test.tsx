@@ -5,7 +5,7 @@ import { apiMock, listRequestBodies } from "@/testing/apiMock";
 import { addMinutesToNow, buildErrorResponse } from "@/testing/factories";
 import { fillInput, pressControl } from "@/testing/interactions";
 import { navigateTo, renderApp, setOnline } from "@/testing/renderApp";
-import { completeSignIn, mockSignInRoutes, requestCode, SIGN_IN_TOKENS } from "@/testing/signIn";
+import { completeSignIn, mockSignInRoutes, requestCode, SIGN_IN_TOKENS, waitForSignIn } from "@/testing/signIn";
 import { synchronizeClock } from "@/utils/clock";
 
 const CODE_LABEL = "6-digit code";
@@ -71,7 +71,7 @@ describe("the code step", () => {
   it("submits a pasted code", async () => {
     await fillInput(CODE_LABEL, "123 456");
 
-    await screen.findByText("You’re signed in");
+    await waitForSignIn();
     expect(listRequestBodies("post", "/auth/tokens")).toEqual([{ email: "diner@example.com", code: "123456" }]);
   });
 
@@ -92,7 +92,7 @@ describe("the code step", () => {
 
     await pressControl("Retry");
 
-    await screen.findByText("You’re signed in");
+    await waitForSignIn();
     expect(listRequestBodies("post", "/auth/tokens").map(({ code }) => code)).toEqual(["123456", "123456"]);
   });
 

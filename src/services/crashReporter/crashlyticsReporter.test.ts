@@ -3,17 +3,15 @@ import { setImmediate as flushPromises } from "node:timers/promises";
 
 import { AxiosError } from "axios";
 
-const PRIVATE_TEXTS = {
-  "user text": "Tavë kosi e gjyshes",
-  "chat content": "post a 500 lek lunch offer",
-  "an email": "diner@example.com",
-  "a token": "eyJhbGciOiJIUzI1NiJ9.e30.c2lnbmF0dXJl",
-  coordinates: "41.32751,19.81872",
-  "a URL": "https://api.example.com/offers?q=byrek",
-  "text shaped like a stack frame": "    at byrek (lunch.js:41:19)",
-};
+// User text, chat content, an email, a token, coordinates, a URL, and text shaped like a stack frame.
+const PRIVATE_MESSAGE = `Tavë kosi e gjyshes
+post a 500 lek lunch offer
+diner@example.com
+eyJhbGciOiJIUzI1NiJ9.e30.c2lnbmF0dXJl
+41.32751,19.81872
+https://api.example.com/offers?q=byrek
+    at byrek (lunch.js:41:19)`;
 const PRIVATE_FRAGMENT = /gjyshes|lunch|diner@|eyJ|41\.327|19\.818|api\.example|byrek/;
-const PRIVATE_MESSAGE = Object.values(PRIVATE_TEXTS).join("\n");
 
 function buildErrorWithStack(...frames) {
   return Object.assign(new TypeError(PRIVATE_MESSAGE), {
