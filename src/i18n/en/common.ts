@@ -65,7 +65,7 @@ export const common = {
     message: "This will load by itself as soon as you’re back online.",
   },
   loadFailed: "That didn’t load",
-  crash: { title: "Something went wrong", message: "Pjata ran into a problem. Try again to carry on." },
+  crash: { title: "Something went wrong", message: "Pjata ran into a problem. Try again." },
   discard: {
     title: "Discard your changes?",
     message: "What you entered here hasn’t been saved.",

@@ -20,7 +20,7 @@ export const home: typeof en = {
   seeAllOf: "Shiko të gjitha: {{section}}",
   allRestaurants: { title: "Të gjitha restorantet pranë", message: "Shfleto menutë sipas largësisë" },
   ownerInvitation: { title: "Ke një restorant?", message: "Regjistroje dhe publiko ofertën e parë" },
-  refreshFailed: { title: "Nuk u rifreskua dot", message: "Ofertat janë të orës {{time}}." },
+  refreshFailed: { title: "Nuk u përditësua dot", message: "Ofertat janë të orës {{time}}." },
   empty: {
     title: "Nuk ka oferta pranë",
     categoryTitle: "Nuk ka oferta pranë në kategorinë {{category}}",

@@ -13,7 +13,7 @@ export const report: typeof en = {
     spam: "Reklamë ose mashtrim",
     other: "Diçka tjetër",
   },
-  note: "Shënim (nëse do)",
+  note: "Shënim (me dëshirë)",
   notePlaceholder: "Na trego çfarë ndodhi",
   send: "Dërgo raportimin",
   sent: "Faleminderit. Do ta shqyrtojmë.",
