@@ -1,5 +1,5 @@
-import { discounts, offers } from "../../contracts/validation-cases.json";
 import { calculateDiscountPercent, listOfferErrors } from "./offer";
+import { discounts, offers } from "../../contracts/validation-cases.json";
 
 it.each(offers.cases)("validates: $name", ({ input, action, now, expected }) => {
   expect(listOfferErrors({ ...offers.base, ...input }, action, new Date(now))).toEqual(expected);

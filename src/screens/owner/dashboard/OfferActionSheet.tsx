@@ -8,8 +8,8 @@ import { useFormatters } from "@/hooks/useFormatters";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useOpenOffer } from "@/hooks/useOpenOffer";
 
-import { getOfferState } from "../offer/offerStates";
 import type { OfferActions } from "./useOfferActions";
+import { getOfferState } from "../offer/offerStates";
 
 interface OfferActionSheetProps extends Pick<SheetProps, "isOpen" | "onClose"> {
   offer: OwnedOffer;

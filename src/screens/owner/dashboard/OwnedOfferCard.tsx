@@ -15,9 +15,9 @@ import { useFormatters } from "@/hooks/useFormatters";
 import { useIsOnline } from "@/hooks/useIsOnline";
 
 import { OfferBadges } from "./OfferBadges";
+import type { OfferActions } from "./useOfferActions";
 import { OfferPriceCaption } from "../offer/OfferPriceCaption";
 import { getOfferState } from "../offer/offerStates";
-import type { OfferActions } from "./useOfferActions";
 
 interface OwnedOfferCardProps {
   offer: OwnedOffer;
