@@ -22,6 +22,7 @@ from pjata.offers.models import Offer, OfferStatus, OfferType
 from pjata.restaurants.hours import Weekday
 from pjata.restaurants.models import Restaurant, RestaurantStatus
 from pjata.users.models import User, UserRole
+from pjata.users.service import find_user_by_email
 
 
 def build_sample_id(*names: object) -> UUID:
@@ -30,8 +31,7 @@ def build_sample_id(*names: object) -> UUID:
 
 
 async def get_or_create_owner(session: AsyncSession, email: str, now: datetime) -> User:
-    owner = await session.scalar(select(User).where(User.email == email, User.deletion_requested_at.is_(None)))
-    owner = owner or User(email=email, created_at=now)
+    owner = await find_user_by_email(session, email) or User(email=email, created_at=now)
     owner.role = UserRole.OWNER
     owner.terms_accepted_at = now
     session.add(owner)

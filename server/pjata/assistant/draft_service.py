@@ -26,8 +26,9 @@ from pjata.menus.section_service import get_or_create_section
 from pjata.offers.models import Offer, OfferSource
 from pjata.offers.service import create_offer, publish_offer
 from pjata.restaurants.ownership import get_owned_row
-from pjata.restaurants.service import get_owned_restaurant, lock_owner
+from pjata.restaurants.service import get_owned_restaurant
 from pjata.users.models import User
+from pjata.users.service import lock_user
 
 
 async def confirm_draft(session: AsyncSession, owner: User, message_id: UUID, now: datetime) -> ChatMessageRead:
@@ -49,7 +50,7 @@ async def lock_draft(
     session: AsyncSession, user: User, message_id: UUID, target_state: DraftState, now: datetime
 ) -> tuple[ChatMessage, DraftAction, DraftActionRead]:
     """Lock the thread and the restaurant, and require a draft that is proposed or already in `target_state`."""
-    await lock_owner(session, user)
+    await lock_user(session, user)
     message = await session.scalar(select(ChatMessage).filter_by(id=message_id, user_id=user.id))
     if message is None or message.draft_action is None:
         raise NotFoundError(f"The user has no draft with message_id={message_id}")

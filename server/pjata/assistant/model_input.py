@@ -19,7 +19,7 @@ from pjata.users.models import User, UserRole
 MAX_HISTORY_MESSAGE_COUNT = 6
 MAX_HISTORY_TEXT_LENGTH = 300
 MAX_SECTION_COUNT = 15
-MAX_NAME_LENGTH = 50
+MAX_PROMPT_NAME_LENGTH = 50
 
 
 async def build_assistant_input(
@@ -33,8 +33,10 @@ async def build_assistant_input(
         language=user.language,
         local_time=f"{now.astimezone(TIRANE):%A %Y-%m-%d %H:%M}",
         is_owner=user.role == UserRole.OWNER,
-        restaurants=[RestaurantOption(id=option.id, name=option.name[:MAX_NAME_LENGTH]) for option in restaurants],
-        section_names=[name[:MAX_NAME_LENGTH] for name in section_names],
+        restaurants=[
+            RestaurantOption(id=option.id, name=option.name[:MAX_PROMPT_NAME_LENGTH]) for option in restaurants
+        ],
+        section_names=[name[:MAX_PROMPT_NAME_LENGTH] for name in section_names],
         categories=[category.slug for category in await list_categories(session)],
         history=[HistoryEntry(role=row.role, text=row.text[:MAX_HISTORY_TEXT_LENGTH]) for row in reversed(messages)],
         message=values.text,

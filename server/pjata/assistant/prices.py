@@ -1,11 +1,8 @@
+from pjata.core.prices import divide_half_up
 from pjata.core.schemas import MAX_PRICE_LEK
 
 # Albania redenominated its currency in 1965, but many people still quote ten times the price.
 OLD_LEK_PER_LEK = 10
-
-
-def divide_half_up(dividend: int, divisor: int) -> int:
-    return (2 * dividend + divisor) // (2 * divisor)
 
 
 def convert_to_lek(amount: int | None, is_old_lek: bool) -> int | None:

@@ -16,8 +16,8 @@ from pjata.assistant.schemas import MenuItemDraft, MenuItemDraftPayload, OfferDr
 from pjata.core.prices import format_price
 from pjata.core.text import Language, LocalizedText, build_empty_text
 from pjata.integrations.assistant_model import MenuItemIntent, OfferIntent
-from pjata.menus.models import DEFAULT_SECTION_NAME, MenuItem, MenuItemStatus, MenuSection
-from pjata.menus.service import build_name_condition
+from pjata.menus.models import DEFAULT_SECTION_NAME, MenuItem, MenuItemStatus
+from pjata.menus.service import build_name_condition, find_section_id
 from pjata.offers.models import OfferType
 from pjata.offers.schemas import MAX_QUANTITY
 from pjata.restaurants.models import Restaurant, RestaurantStatus
@@ -93,11 +93,7 @@ async def propose_menu_item(
         return Reply(replies.PRICE_QUESTION[language])
 
     section_name = get_non_empty_text(intent.section_name) or DEFAULT_SECTION_NAME
-    section_id = await session.scalar(
-        select(MenuSection.id)
-        .where(MenuSection.restaurant_id == restaurant.id, build_name_condition(MenuSection.name, section_name))
-        .order_by(MenuSection.position)
-    )
+    section_id = await find_section_id(session, restaurant.id, section_name)
     payload = MenuItemDraftPayload(
         id=uuid4(),
         restaurant_id=restaurant.id,

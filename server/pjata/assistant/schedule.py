@@ -5,6 +5,7 @@ from datetime import UTC, date, datetime, time, timedelta
 
 from pjata.core.clock import TIRANE, get_local_date, get_next_local_midnight
 from pjata.integrations.assistant_model import OfferIntent
+from pjata.restaurants.hours import parse_clock_time
 
 # Not midnight, because followers are notified when an offer starts.
 DEFAULT_START_TIME = "08:00"
@@ -21,8 +22,7 @@ class Schedule:
 
 
 def resolve_clock_time(day: date, clock_time: str) -> datetime:
-    hours, minutes = map(int, clock_time.split(":"))
-    return (datetime.combine(day, time.min, TIRANE) + timedelta(hours=hours, minutes=minutes)).astimezone(UTC)
+    return (datetime.combine(day, time.min, TIRANE) + timedelta(minutes=parse_clock_time(clock_time))).astimezone(UTC)
 
 
 def resolve_end_time(start: datetime, end_time: str) -> datetime:

@@ -13,13 +13,14 @@ from pjata.assistant.proposals import propose_draft
 from pjata.assistant.replies import Reply
 from pjata.assistant.schemas import ChatExchangeRead, ChatMessageCreate
 from pjata.assistant.search import answer_search
+from pjata.core.entities import reserve_id
 from pjata.core.rate_limits import RateLimit, consume_rate_limit
 from pjata.integrations.assistant_model import AnswerIntent, AssistantModel, SearchIntent
 from pjata.integrations.language_model import ModelNotConfiguredError
-from pjata.restaurants.editing import reserve_id
 from pjata.restaurants.models import Restaurant
-from pjata.restaurants.service import get_owned_restaurant, lock_owner
+from pjata.restaurants.service import get_owned_restaurant
 from pjata.users.models import User
+from pjata.users.service import lock_user
 
 CHAT_RATE_LIMIT = RateLimit("chat_messages", requests_per_hour=60)
 
@@ -33,7 +34,7 @@ async def send_message(
     exchange = await find_exchange(session, user, values.id)
     if exchange is None:
         reply = await generate_reply(session, model, user, values, now)
-        await lock_owner(session, user)
+        await lock_user(session, user)
         # A concurrent retry may have been stored during the model call.
         concurrent_exchange = await find_exchange(session, user, values.id)
         exchange = concurrent_exchange or await store_exchange(session, user, values, reply, now)
@@ -42,7 +43,7 @@ async def send_message(
 
 
 async def delete_messages(session: AsyncSession, user: User) -> None:
-    await lock_owner(session, user)
+    await lock_user(session, user)
     await session.execute(delete(ChatMessage).where(ChatMessage.user_id == user.id))
 
 

@@ -5,7 +5,7 @@ from datetime import datetime
 from typing import Any, Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, NullPool, Text, make_url
+from sqlalchemy import URL, ColumnClause, DateTime, Enum, MetaData, NullPool, Text, literal_column, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
@@ -47,6 +47,11 @@ class Entity(Base):
     __abstract__ = True
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4, sort_order=-1)
+
+
+def build_enum_literal(member: enum.StrEnum) -> ColumnClause[str]:
+    """Write `member` into the SQL text, because a generic plan cannot match a bound parameter to a partial index."""
+    return literal_column(f"'{member}'")
 
 
 def build_asyncpg_url(database_url: str) -> URL:

@@ -10,7 +10,7 @@ from pjata.core.errors import NotFoundError
 from pjata.follows.models import Follow, FollowTargetType
 from pjata.follows.schemas import FollowingRead, FollowTarget
 from pjata.geo.distance import Coordinates
-from pjata.restaurants.models import Restaurant, RestaurantStatus
+from pjata.restaurants.models import IS_LIVE_RESTAURANT, Restaurant
 from pjata.restaurants.public_service import list_restaurants_by_id
 from pjata.users.models import User
 
@@ -27,7 +27,7 @@ async def list_follows(session: AsyncSession, user: User, origin: Coordinates | 
 
 async def require_visible_target(session: AsyncSession, target: FollowTarget) -> None:
     if target.target_type == FollowTargetType.RESTAURANT:
-        is_visible = exists().where(Restaurant.id == target.target_id, Restaurant.status == RestaurantStatus.LIVE)
+        is_visible = exists().where(Restaurant.id == target.target_id, IS_LIVE_RESTAURANT)
     else:
         is_visible = exists().where(Category.id == target.target_id)
     if not await session.scalar(select(is_visible)):

@@ -7,23 +7,20 @@ parameters, so that it can be cached, and receives their values at execution.
 from collections.abc import Mapping
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, DateTime, Integer, and_, bindparam, exists, literal_column, or_
+from sqlalchemy import ColumnElement, DateTime, Integer, and_, bindparam, exists, or_
 
 from pjata.core.clock import get_local_date
 from pjata.core.search import build_search_conditions, build_search_values
 from pjata.geo.schemas import FilterParams, SearchTarget
-from pjata.menus.models import MenuItem, MenuItemStatus
+from pjata.menus.models import IS_PUBLISHED_MENU_ITEM, MenuItem
 from pjata.offers.models import Offer
 from pjata.offers.state import is_active_at
 from pjata.restaurants.hours import get_minute_of_week
-from pjata.restaurants.models import Restaurant, RestaurantStatus
+from pjata.restaurants.models import IS_LIVE_RESTAURANT, Restaurant
 
 Condition = ColumnElement[bool]
 ParameterNames = frozenset[str]
 
-# Literals, because the planner cannot match a bound parameter to a partial index.
-IS_LIVE_RESTAURANT = Restaurant.status == literal_column(f"'{RestaurantStatus.LIVE}'")
-IS_PUBLISHED_MENU_ITEM = MenuItem.status == literal_column(f"'{MenuItemStatus.PUBLISHED}'")
 IS_ACTIVE_OFFER = is_active_at(bindparam("now", type_=DateTime(timezone=True)))
 
 RESTAURANT_FILTERS = {

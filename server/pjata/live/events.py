@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pjata.core.schemas import ApiModel
 from pjata.offers.models import Offer
-from pjata.restaurants.models import Restaurant, RestaurantStatus
+from pjata.restaurants.models import IS_LIVE_RESTAURANT, Restaurant
 
 CHANNEL = "live_events"
 
@@ -32,7 +32,7 @@ async def emit_offer_event(session: AsyncSession, event_type: LiveEventType, off
     event = LiveEvent(type=event_type, offer_id=offer.id, restaurant_id=offer.restaurant_id)
     await session.execute(
         select(func.pg_notify(CHANNEL, event.model_dump_json(by_alias=True))).where(
-            Restaurant.id == offer.restaurant_id, Restaurant.status == RestaurantStatus.LIVE
+            Restaurant.id == offer.restaurant_id, IS_LIVE_RESTAURANT
         )
     )
 

@@ -4,13 +4,16 @@ from pydantic import MISSING
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pjata.core.entities import apply_changes, reserve_id
 from pjata.core.errors import ConflictError, ErrorCode, FieldError, FieldErrorCode, InvalidFieldsError
+from pjata.core.validation import (
+    raise_field_errors,
+)
 from pjata.media.service import require_own_upload
 from pjata.menus.models import MenuItem, MenuItemSource, MenuItemStatus, MenuSection
 from pjata.menus.schemas import MAX_ITEMS_PER_MENU, MenuItemCreate, MenuItemRead, MenuItemUpdate
 from pjata.menus.service import build_item_read
 from pjata.menus.validation import list_item_draft_errors, list_item_publish_errors
-from pjata.restaurants.editing import apply_changes, raise_field_errors, reserve_id
 from pjata.restaurants.ownership import lock_owned_row
 from pjata.restaurants.service import emit_change_if_live, require_not_suspended
 from pjata.users.models import User

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from pjata.core.database import Entity
+from pjata.core.database import Entity, build_enum_literal
 from pjata.core.search import build_search_column, build_search_index
 from pjata.core.text import LocalizedText, build_empty_text
 
@@ -49,3 +49,6 @@ class MenuItem(Entity):
     position: Mapped[int]
 
     search_text: Mapped[str] = build_search_column("(name ->> 'sq') || ' ' || (name ->> 'en')")
+
+
+IS_PUBLISHED_MENU_ITEM = MenuItem.status == build_enum_literal(MenuItemStatus.PUBLISHED)

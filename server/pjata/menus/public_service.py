@@ -11,14 +11,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pjata.core.pagination import Page
 from pjata.geo.distance import Coordinates, calculate_rounded_distance_km
 from pjata.geo.filters import (
-    IS_PUBLISHED_MENU_ITEM,
     Condition,
     ParameterNames,
     build_menu_item_condition,
     build_offer_condition,
 )
 from pjata.geo.nearby import AnyRow, AnySelect, fetch_nearby_rows
-from pjata.menus.models import MenuItem, MenuSection
+from pjata.menus.models import IS_PUBLISHED_MENU_ITEM, MenuItem, MenuSection
 from pjata.menus.public_schemas import (
     MenuItemSummary,
     NearbyMenuItemParams,

@@ -1,20 +1,24 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pjata.core.entities import apply_changes, reserve_id
 from pjata.core.errors import ConflictError, ErrorCode
 from pjata.core.text import LocalizedText
-from pjata.menus.models import DEFAULT_SECTION_NAME, MenuItem, MenuItemStatus, MenuSection
-from pjata.menus.schemas import MAX_SECTIONS_PER_MENU, MenuRead, MenuSectionCreate, MenuSectionRead, MenuSectionUpdate
-from pjata.menus.service import build_name_condition, build_section_read, list_items, list_sections, read_menu
-from pjata.restaurants.editing import (
-    apply_changes,
+from pjata.core.validation import (
     check_any_language,
     check_both_languages,
     raise_field_errors,
-    reserve_id,
+)
+from pjata.menus.models import DEFAULT_SECTION_NAME, MenuItem, MenuItemStatus, MenuSection
+from pjata.menus.schemas import MAX_SECTIONS_PER_MENU, MenuRead, MenuSectionCreate, MenuSectionRead, MenuSectionUpdate
+from pjata.menus.service import (
+    build_section_read,
+    find_section_id,
+    list_items,
+    list_sections,
+    read_menu,
 )
 from pjata.restaurants.ownership import lock_owned_row
 from pjata.restaurants.service import emit_change_if_live, get_owned_restaurant
@@ -42,11 +46,7 @@ async def get_or_create_section(
     await get_owned_restaurant(session, owner, restaurant_id, for_update=True)
     if not any(name.values()):
         name = DEFAULT_SECTION_NAME
-    section_id = await session.scalar(
-        select(MenuSection.id)
-        .where(MenuSection.restaurant_id == restaurant_id, build_name_condition(MenuSection.name, name))
-        .order_by(MenuSection.position)
-    )
+    section_id = await find_section_id(session, restaurant_id, name)
     if section_id is None:
         created = await create_section(session, owner, MenuSectionCreate(restaurant_id=restaurant_id, name=name))
         section_id = created.id

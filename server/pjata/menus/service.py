@@ -53,6 +53,14 @@ async def list_sections(session: AsyncSession, restaurant_id: UUID) -> list[Menu
     return list(await session.scalars(statement))
 
 
+async def find_section_id(session: AsyncSession, restaurant_id: UUID, name: LocalizedText) -> UUID | None:
+    return await session.scalar(
+        select(MenuSection.id)
+        .where(MenuSection.restaurant_id == restaurant_id, build_name_condition(MenuSection.name, name))
+        .order_by(MenuSection.position)
+    )
+
+
 async def list_items(session: AsyncSession, condition: ColumnElement[bool]) -> list[MenuItem]:
     return list(await session.scalars(select(MenuItem).where(condition).order_by(MenuItem.position)))
 

@@ -4,7 +4,11 @@ from typing import Protocol
 
 from pjata.core.errors import FieldError
 from pjata.core.text import LocalizedText
-from pjata.restaurants.editing import check_any_language, check_both_languages, check_both_languages_or_neither
+from pjata.core.validation import (
+    check_any_language,
+    check_both_languages,
+    check_both_languages_or_neither,
+)
 
 
 class MenuItemText(Protocol):

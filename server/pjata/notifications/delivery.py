@@ -13,7 +13,7 @@ from pjata.notifications.models import Notification
 from pjata.notifications.push_text import format_push_message, format_push_title
 from pjata.offers.models import Offer
 from pjata.offers.state import is_active_at
-from pjata.restaurants.models import Restaurant, RestaurantStatus
+from pjata.restaurants.models import IS_LIVE_RESTAURANT, Restaurant
 from pjata.users.models import User
 from pjata.users.push_tokens import detach_push_tokens
 
@@ -55,7 +55,7 @@ async def list_sendable_pushes(session: AsyncSession, notification_ids: Collecti
         .join(User, User.id == Notification.user_id)
         .join(Offer, Offer.id == Notification.offer_id)
         .join(Restaurant, Restaurant.id == Notification.restaurant_id)
-        .where(Notification.id.in_(notification_ids), is_active_at(now), Restaurant.status == RestaurantStatus.LIVE)
+        .where(Notification.id.in_(notification_ids), is_active_at(now), IS_LIVE_RESTAURANT)
     )
     return [
         Push(

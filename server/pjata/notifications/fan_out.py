@@ -3,17 +3,19 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import Select, func, literal, literal_column, select
+from sqlalchemy import Select, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pjata.core.clock import get_local_date
+from pjata.core.database import build_enum_literal
+from pjata.core.locks import try_acquire_lock
 from pjata.follows.models import Follow
 from pjata.geo.distance import build_distance_expression
 from pjata.notifications.models import Notification
-from pjata.offers.models import Offer
+from pjata.offers.models import Offer, OfferStatus
 from pjata.offers.state import is_active_at
-from pjata.restaurants.models import Restaurant, RestaurantStatus
+from pjata.restaurants.models import IS_LIVE_RESTAURANT, Restaurant
 from pjata.users.models import User
 
 MAX_NOTIFICATIONS_PER_DAY = 5
@@ -64,17 +66,16 @@ async def insert_notifications(session: AsyncSession, offer: Offer, restaurant: 
 async def fan_out_next_offer(session: AsyncSession, now: datetime) -> bool:
     """Notify the followers of one offer. Return False when no offer is due or another worker is fanning out."""
     # Concurrent fan-outs would not see each other's rows, and would exceed the daily limit together.
-    if not await session.scalar(select(func.pg_try_advisory_xact_lock(func.hashtext("notification_fan_out")))):
+    if not await try_acquire_lock(session, "notification_fan_out"):
         return False
     result = await session.execute(
         select(Offer, Restaurant)
         .join(Restaurant, Restaurant.id == Offer.restaurant_id)
         .where(
-            # A literal, so that the planner can use the partial index.
-            Offer.status == literal_column("'active'"),
+            Offer.status == build_enum_literal(OfferStatus.ACTIVE),
             Offer.notified_at.is_(None),
             is_active_at(now),
-            Restaurant.status == RestaurantStatus.LIVE,
+            IS_LIVE_RESTAURANT,
         )
         .order_by(Offer.starts_at, Offer.created_at)
         .limit(1)

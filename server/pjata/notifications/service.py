@@ -11,7 +11,7 @@ from pjata.core.pagination import Page, PageParams, TimeCursor, decode_cursor, s
 from pjata.notifications.models import Notification
 from pjata.notifications.schemas import NotificationRead
 from pjata.offers.public_service import list_offers_by_id
-from pjata.restaurants.models import Restaurant, RestaurantStatus
+from pjata.restaurants.models import IS_LIVE_RESTAURANT, Restaurant
 from pjata.users.models import User
 
 
@@ -19,7 +19,7 @@ def select_visible_notifications(user: User) -> Select[Notification]:
     return (
         select(Notification)
         .join(Restaurant, Restaurant.id == Notification.restaurant_id)
-        .where(Notification.user_id == user.id, Restaurant.status == RestaurantStatus.LIVE)
+        .where(Notification.user_id == user.id, IS_LIVE_RESTAURANT)
     )
 
 

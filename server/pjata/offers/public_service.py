@@ -10,14 +10,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pjata.core.errors import NotFoundError
 from pjata.core.pagination import Page
 from pjata.geo.distance import Coordinates, calculate_rounded_distance_km
-from pjata.geo.filters import IS_ACTIVE_OFFER, IS_LIVE_RESTAURANT, ParameterNames, build_offer_condition
+from pjata.geo.filters import IS_ACTIVE_OFFER, ParameterNames, build_offer_condition
 from pjata.geo.nearby import AnyRow, AnySelect, fetch_nearby_rows
 from pjata.menus.models import MenuItem
 from pjata.offers.discount import calculate_discount_percent
 from pjata.offers.models import Offer, OfferStatus
 from pjata.offers.public_schemas import NearbyOfferParams, OfferDetail, OfferSummary
 from pjata.offers.state import get_effective_status
-from pjata.restaurants.models import Restaurant
+from pjata.restaurants.models import IS_LIVE_RESTAURANT, Restaurant
 from pjata.restaurants.public_service import (
     RESTAURANT_REFERENCE_COLUMNS,
     build_restaurant_reference,

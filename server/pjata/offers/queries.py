@@ -11,7 +11,7 @@ from pjata.menus.models import MenuItem
 from pjata.offers.discount import calculate_discount_percent
 from pjata.offers.models import Offer, OfferStatus
 from pjata.offers.schemas import OfferCountsRead, OfferFields, OfferRead, OfferState, OwnedOfferParams
-from pjata.offers.state import ENDED_STATUSES, IS_PUBLISHED, get_effective_status, is_active_at
+from pjata.offers.state import ENDED_STATUSES, IS_PUBLISHED_OFFER, get_effective_status, is_active_at
 from pjata.restaurants.ownership import get_owned_row
 from pjata.restaurants.service import get_owned_restaurant
 from pjata.users.models import User
@@ -63,7 +63,7 @@ async def list_owned_daily_dishes(
     session: AsyncSession, owner: User, restaurant_id: UUID, now: datetime
 ) -> list[OfferRead]:
     await get_owned_restaurant(session, owner, restaurant_id)
-    statement = select_offers(restaurant_id).where(Offer.is_daily_dish, IS_PUBLISHED, Offer.ends_at > now)
+    statement = select_offers(restaurant_id).where(Offer.is_daily_dish, IS_PUBLISHED_OFFER, Offer.ends_at > now)
     rows = await session.execute(statement.order_by(Offer.starts_at))
     return [build_offer_read(offer, photo_key, now) for offer, photo_key in rows]
 
@@ -80,9 +80,9 @@ def select_offers(restaurant_id: UUID) -> Select[Offer, str | None]:
 def build_state_conditions(now: datetime) -> dict[OfferState, ColumnElement[bool]]:
     return {
         OfferState.ACTIVE: is_active_at(now),
-        OfferState.SCHEDULED: IS_PUBLISHED & (Offer.starts_at > now),
+        OfferState.SCHEDULED: IS_PUBLISHED_OFFER & (Offer.starts_at > now),
         OfferState.DRAFT: Offer.status == OfferStatus.DRAFT,
-        OfferState.ENDED: Offer.status.in_(ENDED_STATUSES) | (IS_PUBLISHED & (Offer.ends_at <= now)),
+        OfferState.ENDED: Offer.status.in_(ENDED_STATUSES) | (IS_PUBLISHED_OFFER & (Offer.ends_at <= now)),
     }
 
 

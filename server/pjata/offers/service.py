@@ -8,7 +8,11 @@ from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pjata.core.clock import get_local_date
+from pjata.core.entities import apply_changes, reserve_id
 from pjata.core.errors import ConflictError, FieldError, FieldErrorCode, InvalidFieldsError
+from pjata.core.validation import (
+    raise_field_errors,
+)
 from pjata.live.events import LiveEventType, emit_offer_event
 from pjata.media.service import require_own_upload
 from pjata.menus.models import MenuItem
@@ -16,9 +20,8 @@ from pjata.offers.duplication import build_duplicate
 from pjata.offers.models import Offer, OfferSale, OfferSource, OfferStatus
 from pjata.offers.queries import read_offer
 from pjata.offers.schemas import MAX_QUANTITY, OfferCreate, OfferRead, OfferUpdate
-from pjata.offers.state import ENDED_STATUSES, IS_PUBLISHED, PUBLISHED_STATUSES, get_effective_status
+from pjata.offers.state import ENDED_STATUSES, IS_PUBLISHED_OFFER, PUBLISHED_STATUSES, get_effective_status
 from pjata.offers.validation import list_offer_draft_errors, list_offer_publish_errors
-from pjata.restaurants.editing import apply_changes, raise_field_errors, reserve_id
 from pjata.restaurants.ownership import lock_owned_row
 from pjata.restaurants.service import get_owned_restaurant, require_not_suspended
 from pjata.users.models import User
@@ -139,7 +142,7 @@ async def clear_previous_daily_dish(session: AsyncSession, offer: Offer) -> None
         await session.execute(
             update(Offer)
             .where(Offer.restaurant_id == offer.restaurant_id, Offer.local_date == get_local_date(offer.starts_at))
-            .where(Offer.is_daily_dish, IS_PUBLISHED, Offer.id != offer.id)
+            .where(Offer.is_daily_dish, IS_PUBLISHED_OFFER, Offer.id != offer.id)
             .values(is_daily_dish=False)
         )
 

@@ -3,14 +3,14 @@
 from datetime import datetime
 from typing import Protocol
 
-from sqlalchemy import ColumnElement, and_, literal_column
+from sqlalchemy import ColumnElement, and_
 
+from pjata.core.database import build_enum_literal
 from pjata.offers.models import Offer, OfferStatus
 
 PUBLISHED_STATUSES = (OfferStatus.SCHEDULED, OfferStatus.ACTIVE)
 ENDED_STATUSES = (OfferStatus.EXPIRED, OfferStatus.WITHDRAWN)
-# Literals, because the planner cannot match a bound parameter to a partial index.
-IS_PUBLISHED = Offer.status.in_([literal_column(f"'{status}'") for status in PUBLISHED_STATUSES])
+IS_PUBLISHED_OFFER = Offer.status.in_([build_enum_literal(status) for status in PUBLISHED_STATUSES])
 
 
 class OfferSchedule(Protocol):
@@ -35,4 +35,4 @@ def get_effective_status(offer: OfferSchedule, now: datetime) -> OfferStatus:
 
 
 def is_active_at(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
-    return and_(IS_PUBLISHED, Offer.starts_at <= now, Offer.ends_at > now)
+    return and_(IS_PUBLISHED_OFFER, Offer.starts_at <= now, Offer.ends_at > now)

@@ -4,9 +4,13 @@ from datetime import datetime, timedelta
 
 from pjata.core.clock import get_next_local_midnight
 from pjata.core.errors import FieldError, FieldErrorCode
+from pjata.core.validation import (
+    check_any_language,
+    check_both_languages,
+    check_both_languages_or_neither,
+)
 from pjata.offers.models import Offer, OfferType
 from pjata.offers.schemas import OfferCreate
-from pjata.restaurants.editing import check_any_language, check_both_languages, check_both_languages_or_neither
 
 MAX_LAST_MINUTE_DURATION = timedelta(hours=4)
 

@@ -3,17 +3,17 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pjata.assistant.models import ChatMessage, ChatRole
-from pjata.core.errors import ConflictError, ErrorCode, NotFoundError
+from pjata.core.entities import reserve_id
+from pjata.core.errors import NotFoundError
 from pjata.core.rate_limits import RateLimit, consume_rate_limit
 from pjata.core.text import LocalizedText, build_empty_text
 from pjata.offers.models import Offer, OfferStatus
 from pjata.reports.models import Report, ReportTargetType
 from pjata.reports.schemas import ReportCreate, ReportRead
-from pjata.restaurants.models import Restaurant, RestaurantStatus
+from pjata.restaurants.models import IS_LIVE_RESTAURANT, Restaurant
 from pjata.users.models import User
 
 REPORT_LIMIT = RateLimit("reports", 20)
@@ -30,14 +30,17 @@ class TargetColumns:
 async def find_visible_target(
     session: AsyncSession, user: User, target_type: ReportTargetType, target_id: UUID
 ) -> TargetColumns | None:
-    is_live = Restaurant.status == RestaurantStatus.LIVE
     match target_type:
         case ReportTargetType.RESTAURANT:
-            restaurant_id = await session.scalar(select(Restaurant.id).where(Restaurant.id == target_id, is_live))
+            restaurant_id = await session.scalar(
+                select(Restaurant.id).where(Restaurant.id == target_id, IS_LIVE_RESTAURANT)
+            )
             return TargetColumns(restaurant_id) if restaurant_id else None
         case ReportTargetType.OFFER:
             offer = await session.scalar(
-                select(Offer).join(Restaurant).where(Offer.id == target_id, Offer.status != OfferStatus.DRAFT, is_live)
+                select(Offer)
+                .join(Restaurant)
+                .where(Offer.id == target_id, Offer.status != OfferStatus.DRAFT, IS_LIVE_RESTAURANT)
             )
             return TargetColumns(offer.restaurant_id, offer.id, offer.title) if offer else None
         case ReportTargetType.CHAT_MESSAGE:
@@ -52,12 +55,7 @@ async def create_report(session: AsyncSession, user: User, body: ReportCreate, n
     target = await find_visible_target(session, user, body.target_type, body.target_id)
     if target is None:
         raise NotFoundError(f"No {body.target_type} with id={body.target_id}")
-    report = await session.scalar(
-        insert(Report)
-        .values(**body.model_dump(exclude={"target_id"}), **asdict(target), reporter_id=user.id, created_at=now)
-        .on_conflict_do_nothing()
-        .returning(Report)
-    )
-    if report is None:
-        raise ConflictError(f"A report with id={body.id} exists", ErrorCode.ALREADY_EXISTS)
+    await reserve_id(session, Report, body.id)
+    report = Report(**body.model_dump(exclude={"target_id"}), **asdict(target), reporter_id=user.id, created_at=now)
+    session.add(report)
     return ReportRead.model_validate(report)

@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint, Computed, Double, ForeignKey, Index, Uui
 from sqlalchemy.dialects.postgresql import ARRAY, INT4MULTIRANGE, JSONB, Range
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
-from pjata.core.database import Entity
+from pjata.core.database import Entity, build_enum_literal
 from pjata.core.search import build_search_column, build_search_index
 from pjata.core.text import LocalizedText, build_empty_text
 from pjata.geo.cube import Cube
@@ -54,3 +54,6 @@ class Restaurant(Entity):
     def derive_open_minutes(self, _key: str, hours: Hours) -> Hours:
         self.open_minutes = [Range(start, end) for start, end in list_shift_intervals(hours)]
         return hours
+
+
+IS_LIVE_RESTAURANT = Restaurant.status == build_enum_literal(RestaurantStatus.LIVE)

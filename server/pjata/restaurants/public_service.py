@@ -10,12 +10,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pjata.core.errors import NotFoundError
 from pjata.core.pagination import Page
 from pjata.geo.distance import Coordinates, calculate_rounded_distance_km
-from pjata.geo.filters import IS_ACTIVE_OFFER, IS_LIVE_RESTAURANT, ParameterNames, build_restaurant_search_conditions
+from pjata.geo.filters import IS_ACTIVE_OFFER, ParameterNames, build_restaurant_search_conditions
 from pjata.geo.nearby import AnyRow, AnySelect, fetch_nearby_rows
 from pjata.geo.schemas import SearchTarget
 from pjata.offers.models import Offer
 from pjata.restaurants.hours import get_open_status
-from pjata.restaurants.models import Restaurant
+from pjata.restaurants.models import IS_LIVE_RESTAURANT, Restaurant
 from pjata.restaurants.public_schemas import (
     NearbyRestaurantParams,
     RestaurantProfile,

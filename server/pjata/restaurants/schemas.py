@@ -33,7 +33,9 @@ CategoryIds = Annotated[
     list[UUID], Field(min_length=1, max_length=MAX_CATEGORY_COUNT), AfterValidator(remove_duplicate_ids)
 ]
 # Without fail_fast, a body with 100,000 unknown days would build an error for each.
-HoursInput = Annotated[dict[Weekday, Annotated[DayShifts, AfterValidator(reject_overlapping_shifts)]], Field(fail_fast=True)]
+HoursInput = Annotated[
+    dict[Weekday, Annotated[DayShifts, AfterValidator(reject_overlapping_shifts)]], Field(fail_fast=True)
+]
 
 
 class RestaurantCreate(ApiModel):

@@ -12,6 +12,7 @@ from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pjata.categories.models import Category
+from pjata.core.entities import apply_changes, reserve_id
 from pjata.core.errors import (
     ConflictError,
     ErrorCode,
@@ -19,16 +20,19 @@ from pjata.core.errors import (
     FieldErrorCode,
     InvalidFieldsError,
     NotFoundError,
-    UnauthenticatedError,
+)
+from pjata.core.validation import (
+    check_both_languages_or_neither,
+    raise_field_errors,
 )
 from pjata.follows.models import Follow, FollowTargetType
 from pjata.live.events import emit_restaurant_event
 from pjata.media.service import require_own_upload
 from pjata.menus.models import DEFAULT_SECTION_NAME, MenuItem, MenuSection
-from pjata.restaurants.editing import apply_changes, check_both_languages_or_neither, raise_field_errors, reserve_id
 from pjata.restaurants.models import Restaurant, RestaurantStatus
 from pjata.restaurants.schemas import RestaurantCreate, RestaurantFields, RestaurantRead, RestaurantUpdate
 from pjata.users.models import User
+from pjata.users.service import lock_user
 
 MAX_RESTAURANTS_PER_OWNER = 20
 
@@ -52,7 +56,7 @@ async def list_owned_restaurants(session: AsyncSession, owner: User) -> list[Res
 async def create_restaurant(
     session: AsyncSession, owner: User, values: RestaurantCreate, now: datetime
 ) -> RestaurantRead:
-    await lock_owner(session, owner)
+    await lock_user(session, owner)
     restaurant_id = await reserve_id(session, Restaurant, values.id)
     restaurant_counts = await session.scalars(select(func.count()).where(Restaurant.owner_id == owner.id))
     if restaurant_counts.one() >= MAX_RESTAURANTS_PER_OWNER:
@@ -88,7 +92,7 @@ async def update_restaurant(
 
 
 async def publish_restaurant(session: AsyncSession, owner: User, restaurant_id: UUID, now: datetime) -> RestaurantRead:
-    await lock_owner(session, owner)
+    await lock_user(session, owner)
     restaurant = await get_owned_restaurant(session, owner, restaurant_id, for_update=True)
     validate_description(restaurant)
     await set_status(session, restaurant, RestaurantStatus.LIVE, now)
@@ -119,13 +123,6 @@ async def set_status(session: AsyncSession, restaurant: Restaurant, status: Rest
         restaurant.status = status
         restaurant.updated_at = now
         await emit_restaurant_event(session, restaurant.id)
-
-
-async def lock_owner(session: AsyncSession, owner: User) -> None:
-    """Serialize with the owner's other creates, and with an account deletion, after which nothing may go live."""
-    statement = select(User.id).where(User.id == owner.id, User.deletion_requested_at.is_(None))
-    if await session.scalar(statement.with_for_update(key_share=True)) is None:
-        raise UnauthenticatedError(f"user_id={owner.id} has requested account deletion")
 
 
 def validate_description(restaurant: Restaurant) -> None:

@@ -16,7 +16,7 @@ from pjata.scans.schemas import ScanItem
 SCAN_TASK_NAME = "scans.process_scan"
 SCAN_QUEUE = "scans"
 SCAN_TIME_LIMIT_SECONDS = 120
-MAX_ATTEMPTS = 3
+MAX_ATTEMPT_COUNT = 3
 # Longer than the time limit, so that an expired lease means that its attempt has ended.
 LEASE_DURATION = timedelta(seconds=SCAN_TIME_LIMIT_SECONDS + 10)
 REQUEUE_DELAY = timedelta(seconds=30)
@@ -49,7 +49,7 @@ async def claim_job(context: AppContext, scan_id: UUID) -> ScanJob | None:
     async with context.session_factory.begin() as session:
         result = await session.scalars(
             update(ScanJob)
-            .where(ScanJob.id == scan_id, build_waiting_condition(now), ScanJob.attempt_count < MAX_ATTEMPTS)
+            .where(ScanJob.id == scan_id, build_waiting_condition(now), ScanJob.attempt_count < MAX_ATTEMPT_COUNT)
             .values(attempt_count=ScanJob.attempt_count + 1, lease_expires_at=now + LEASE_DURATION)
             .returning(ScanJob)
         )
@@ -76,7 +76,7 @@ async def requeue_dropped_scans(context: AppContext) -> None:
     async with context.session_factory.begin() as session:
         await session.execute(
             update(ScanJob)
-            .where(build_waiting_condition(now), ScanJob.attempt_count >= MAX_ATTEMPTS)
+            .where(build_waiting_condition(now), ScanJob.attempt_count >= MAX_ATTEMPT_COUNT)
             .values(state=ScanState.FAILED, error=ScanErrorCode.SCANNER_FAILED, lease_expires_at=None)
         )
         scan_ids = await session.scalars(

@@ -4,17 +4,20 @@ from uuid import UUID
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pjata.core.context import AppContext
+from pjata.core.entities import reserve_id
 from pjata.core.errors import ConflictError, FieldError, FieldErrorCode
 from pjata.core.rate_limits import RateLimit, consume_rate_limit
 from pjata.core.search import fold_case_and_accents
 from pjata.core.text import LANGUAGES, Language, LocalizedText, build_empty_text
+from pjata.core.validation import (
+    raise_field_errors,
+)
 from pjata.media.service import store_upload
 from pjata.menus.item_service import create_item
 from pjata.menus.models import MenuItem, MenuItemSource
 from pjata.menus.schemas import MenuItemCreate, MenuRead
 from pjata.menus.section_service import get_or_create_section
 from pjata.menus.service import list_items, read_menu
-from pjata.restaurants.editing import raise_field_errors, reserve_id
 from pjata.restaurants.ownership import get_owned_row, lock_owned_row
 from pjata.restaurants.service import get_owned_restaurant
 from pjata.scans.jobs import enqueue_scan

@@ -12,7 +12,7 @@ from pjata.follows.models import Follow
 from pjata.live.events import emit_restaurant_event
 from pjata.media.service import delete_user_media
 from pjata.notifications.models import Notification
-from pjata.restaurants.models import Restaurant, RestaurantStatus
+from pjata.restaurants.models import IS_LIVE_RESTAURANT, Restaurant, RestaurantStatus
 from pjata.users.models import User
 from pjata.users.push_tokens import detach_push_tokens
 
@@ -20,7 +20,7 @@ from pjata.users.push_tokens import detach_push_tokens
 async def unpublish_owned_restaurants(session: AsyncSession, owner: User, now: datetime) -> None:
     restaurant_ids = await session.scalars(
         update(Restaurant)
-        .where(Restaurant.owner_id == owner.id, Restaurant.status == RestaurantStatus.LIVE)
+        .where(Restaurant.owner_id == owner.id, IS_LIVE_RESTAURANT)
         .values(status=RestaurantStatus.DRAFT, updated_at=now)
         .returning(Restaurant.id)
     )

@@ -5,7 +5,8 @@ from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from pjata.core.errors import ConflictError, FieldError, FieldErrorCode, InvalidFieldsError
+from pjata.core.entities import apply_changes
+from pjata.core.errors import ConflictError, FieldError, FieldErrorCode, InvalidFieldsError, UnauthenticatedError
 from pjata.core.text import Language
 from pjata.restaurants.models import Restaurant
 from pjata.users.models import PushPlatform, User, UserRole
@@ -17,6 +18,13 @@ COPIED_FIELDS = {"role", "language", "theme", "notify_radius_km", "last_lat", "l
 
 async def find_user_by_email(session: AsyncSession, email: str) -> User | None:
     return await session.scalar(select(User).where(User.email == email, User.deletion_requested_at.is_(None)))
+
+
+async def lock_user(session: AsyncSession, user: User) -> None:
+    """Serialize with the user's other writes, and with an account deletion, after which nothing may be stored."""
+    statement = select(User.id).where(User.id == user.id, User.deletion_requested_at.is_(None))
+    if await session.scalar(statement.with_for_update(key_share=True)) is None:
+        raise UnauthenticatedError(f"user_id={user.id} has requested account deletion")
 
 
 async def get_or_create_user(session: AsyncSession, email: str, language: Language, now: datetime) -> User:
@@ -70,7 +78,6 @@ async def update_user(session: AsyncSession, user: User, changes: UserUpdate, no
         await attach_push_token(session, user, changes.push_token, changes.push_platform)
     elif changes.push_token is None:
         await detach_push_tokens(session, User.id == user.id)
-    for name, value in changes.model_dump(include=COPIED_FIELDS).items():
-        setattr(user, name, value)
+    apply_changes(user, changes, include=COPIED_FIELDS)
     record_consents(user, changes, now)
     return user

@@ -4,7 +4,7 @@ import pytest
 
 from pjata.integrations.scan_results import ScanError, ScanErrorCode
 from pjata.media.tasks import purge_unattached_media
-from pjata.scans.jobs import MAX_ATTEMPTS, purge_old_scans
+from pjata.scans.jobs import MAX_ATTEMPT_COUNT, purge_old_scans
 
 
 async def test_ready_scan_lists_items(scan_id, run_scan):
@@ -74,7 +74,7 @@ async def test_retry_enqueues_failed_scan(owner_client, scan_id, run_scan, scann
 
 async def test_retry_resets_attempt_count(owner_client, scan_id, run_scan, scanner):
     scanner.error = ScanError("status=500", ScanErrorCode.SCANNER_FAILED)
-    for _ in range(MAX_ATTEMPTS):
+    for _ in range(MAX_ATTEMPT_COUNT):
         await run_scan(scan_id)
         await owner_client.post(f"/scans/{scan_id}/retry")
     scanner.error = None
