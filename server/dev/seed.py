@@ -102,6 +102,7 @@ async def save_sample_data(session: AsyncSession, settings: DevSettings, data: S
                 **sample_item.model_dump(include={"name", "description", "price_lek"}),
                 id=build_sample_id(section.id, sample_item.name["sq"]),
                 section_id=section.id,
+                section_name=section.name,
                 restaurant_id=restaurant.id,
                 photo_key=await store_sample_photo(session, settings, restaurant.owner_id, sample_item.photo, now),
                 status=MenuItemStatus.PUBLISHED,

@@ -83,12 +83,14 @@ def upgrade() -> None:
             ["restaurant_id"], ["restaurants.id"], name=op.f("fk_menu_sections_restaurant_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_menu_sections")),
+        sa.UniqueConstraint("id", "name", name=op.f("uq_menu_sections_id_name")),
     )
     op.create_index(op.f("ix_menu_sections_restaurant_id"), "menu_sections", ["restaurant_id"], unique=False)
     op.create_table(
         "menu_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("section_id", sa.Uuid(), nullable=False),
+        sa.Column("section_name", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("restaurant_id", sa.Uuid(), nullable=False),
         sa.Column("name", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("description", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -107,7 +109,11 @@ def upgrade() -> None:
         sa.Column(
             "search_text",
             sa.Text(),
-            sa.Computed("normalize_search_text((name ->> 'sq') || ' ' || (name ->> 'en'))", persisted=True),
+            sa.Computed(
+                "normalize_search_text((name ->> 'sq') || ' ' || (name ->> 'en')"
+                " || ' ' || (section_name ->> 'sq') || ' ' || (section_name ->> 'en'))",
+                persisted=True,
+            ),
             nullable=False,
         ),
         sa.CheckConstraint("price_lek > 0", name=op.f("ck_menu_items_price_positive")),
@@ -118,7 +124,11 @@ def upgrade() -> None:
             ["restaurant_id"], ["restaurants.id"], name=op.f("fk_menu_items_restaurant_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
-            ["section_id"], ["menu_sections.id"], name=op.f("fk_menu_items_section_id"), ondelete="CASCADE"
+            ["section_id", "section_name"],
+            ["menu_sections.id", "menu_sections.name"],
+            name=op.f("fk_menu_items_section_id_section_name"),
+            onupdate="CASCADE",
+            ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_menu_items")),
     )
@@ -139,6 +149,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("restaurant_id", sa.Uuid(), nullable=False),
         sa.Column("menu_item_id", sa.Uuid(), nullable=True),
+        sa.Column("section_name", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("title", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("description", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("photo_key", sa.Text(), nullable=True),
@@ -175,7 +186,11 @@ def upgrade() -> None:
         sa.Column(
             "search_text",
             sa.Text(),
-            sa.Computed("normalize_search_text((title ->> 'sq') || ' ' || (title ->> 'en'))", persisted=True),
+            sa.Computed(
+                "normalize_search_text((title ->> 'sq') || ' ' || (title ->> 'en')"
+                " || ' ' || (section_name ->> 'sq') || ' ' || (section_name ->> 'en'))",
+                persisted=True,
+            ),
             nullable=False,
         ),
         sa.CheckConstraint("ends_at > starts_at", name=op.f("ck_offers_ends_after_start")),

@@ -54,7 +54,7 @@ async def answer_search(
         return Reply(replies.ORIGIN_REQUIRED[language])
     params = build_search_params(intent, origin)
     category_ids = [category.id for category in await list_categories(session) if category.slug == intent.category]
-    # "Pizza" is in the name of some dishes, whereas a "Margarita" is found only by its restaurant's category.
+    # "Seafood" may be in the name of no dish or section, and is then found by the restaurant's category.
     attempts = [params] if params.q or not category_ids else []
     if category_ids:
         attempts.append(params.model_copy(update={"q": "", "category": category_ids}))

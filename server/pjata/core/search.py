@@ -7,6 +7,8 @@ from collections.abc import Iterable
 from sqlalchemy import ARRAY, ColumnElement, Computed, Index, SQLColumnExpression, Text, any_, bindparam, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from pjata.core.text import LANGUAGES
+
 WORD_PARAMETER_PREFIX = "word_"
 QUERY_WORD = re.compile(r'[^\s,.;:!?"“”()/-]+')
 # The variants of a shorter word would match unrelated names.
@@ -19,6 +21,11 @@ ALTERNATE_ENDINGS = {"a": "e", "e": "a"}
 
 def build_search_column(source_sql: str) -> Mapped[str]:
     return mapped_column(Computed(f"normalize_search_text({source_sql})", persisted=True), deferred=True)
+
+
+def build_localized_search_column(*column_names: str) -> Mapped[str]:
+    texts = [f"({column_name} ->> '{language}')" for column_name in column_names for language in LANGUAGES]
+    return build_search_column(" || ' ' || ".join(texts))
 
 
 def build_search_index(table_name: str, where_sql: str) -> Index:

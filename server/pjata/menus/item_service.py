@@ -31,6 +31,7 @@ async def create_item(
     item = MenuItem(
         **values.model_dump(exclude={"id"}),
         id=item_id,
+        section_name=section.name,
         restaurant_id=restaurant.id,
         source=source,
         position=await get_next_item_position(session, section.id),
@@ -93,6 +94,7 @@ async def move_item(session: AsyncSession, item: MenuItem, section_id: UUID) -> 
         raise InvalidFieldsError([FieldError(field="sectionId", code=FieldErrorCode.NOT_FOUND)])
     item.position = await get_next_item_position(session, section_id)
     item.section_id = section_id
+    item.section_name = section.name
 
 
 async def require_item_capacity(session: AsyncSession, restaurant_id: UUID, added_count: int) -> None:

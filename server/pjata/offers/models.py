@@ -6,7 +6,7 @@ from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from pjata.core.database import Entity
-from pjata.core.search import build_search_column, build_search_index
+from pjata.core.search import build_localized_search_column, build_search_index
 from pjata.core.text import LocalizedText, build_empty_text
 
 IS_PUBLISHED_SQL = "status IN ('scheduled', 'active')"
@@ -54,6 +54,8 @@ class Offer(Entity):
 
     restaurant_id: Mapped[UUID] = mapped_column(ForeignKey("restaurants.id", ondelete="CASCADE"))
     menu_item_id: Mapped[UUID | None] = mapped_column(ForeignKey("menu_items.id", ondelete="SET NULL"), index=True)
+    # The section of the menu item when it was linked, for `search_text`.
+    section_name: Mapped[LocalizedText] = mapped_column(default=build_empty_text, deferred=True)
     title: Mapped[LocalizedText]
     description: Mapped[LocalizedText] = mapped_column(default=build_empty_text)
     photo_key: Mapped[str | None] = mapped_column(ForeignKey("media_files.key", ondelete="SET NULL"), index=True)
@@ -74,7 +76,7 @@ class Offer(Entity):
     local_date: Mapped[date] = mapped_column(
         Computed("(starts_at AT TIME ZONE 'Europe/Tirane')::date", persisted=True), deferred=True
     )
-    search_text: Mapped[str] = build_search_column("(title ->> 'sq') || ' ' || (title ->> 'en')")
+    search_text: Mapped[str] = build_localized_search_column("title", "section_name")
 
 
 class OfferSale(Entity):

@@ -4,12 +4,13 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import MISSING
-from sqlalchemy import update
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pjata.core.clock import get_local_date
 from pjata.core.entities import apply_changes, reserve_id
 from pjata.core.errors import ConflictError, FieldError, FieldErrorCode, InvalidFieldsError
+from pjata.core.text import LocalizedText, build_empty_text
 from pjata.core.validation import (
     raise_field_errors,
 )
@@ -37,10 +38,11 @@ async def create_offer(
     restaurant = await get_owned_restaurant(session, owner, values.restaurant_id, for_update=True)
     offer_id = await reserve_id(session, Offer, values.id)
     raise_field_errors(list_offer_draft_errors(values))
-    await validate_references(session, owner, restaurant.id, values)
+    await require_own_upload(session, owner, values.photo_key, "photoKey")
     offer = Offer(
         **values.model_dump(exclude={"id"}),
         id=offer_id,
+        section_name=await get_section_name(session, restaurant.id, values.menu_item_id),
         initial_quantity=values.quantity,
         status=OfferStatus.DRAFT,
         created_via=created_via,
@@ -55,7 +57,10 @@ async def update_offer(
 ) -> OfferRead:
     restaurant, offer = await lock_owned_row(session, owner, Offer, offer_id)
     require_status(offer, now, OfferStatus.DRAFT, *PUBLISHED_STATUSES)
-    await validate_references(session, owner, restaurant.id, changes)
+    if changes.photo_key is not MISSING:
+        await require_own_upload(session, owner, changes.photo_key, "photoKey")
+    if changes.menu_item_id is not MISSING:
+        offer.section_name = await get_section_name(session, restaurant.id, changes.menu_item_id)
     if changes.quantity is not MISSING:
         offer.initial_quantity = calculate_initial_quantity(offer, changes.quantity)
     apply_changes(offer, changes)
@@ -161,12 +166,11 @@ def calculate_initial_quantity(offer: Offer, remaining_quantity: int | None) -> 
     return min(remaining_quantity + sold_count, MAX_QUANTITY)
 
 
-async def validate_references(
-    session: AsyncSession, owner: User, restaurant_id: UUID, values: OfferCreate | OfferUpdate
-) -> None:
-    if isinstance(values.menu_item_id, UUID):
-        item = await session.get(MenuItem, values.menu_item_id)
-        if item is None or item.restaurant_id != restaurant_id:
-            raise InvalidFieldsError([FieldError(field="menuItemId", code=FieldErrorCode.NOT_FOUND)])
-    if values.photo_key is not MISSING:
-        await require_own_upload(session, owner, values.photo_key, "photoKey")
+async def get_section_name(session: AsyncSession, restaurant_id: UUID, menu_item_id: UUID | None) -> LocalizedText:
+    """Return the section of the item to link, or raise a field error unless the restaurant has that item."""
+    if menu_item_id is None:
+        return build_empty_text()
+    name = await session.scalar(select(MenuItem.section_name).filter_by(id=menu_item_id, restaurant_id=restaurant_id))
+    if name is None:
+        raise InvalidFieldsError([FieldError(field="menuItemId", code=FieldErrorCode.NOT_FOUND)])
+    return name

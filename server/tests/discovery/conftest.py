@@ -3,6 +3,7 @@ from types import SimpleNamespace
 import pytest
 
 from pjata.media.models import MediaFile
+from pjata.menus.models import DEFAULT_SECTION_NAME
 from tests.support.factories import TIRANA_CENTRE
 
 ALBANIA_BOUNDS = {"south": 39.6, "west": 19.2, "north": 42.7, "east": 21.1}
@@ -72,7 +73,8 @@ def create_listing(create_restaurant, create_section, create_menu_item, create_o
     async def create(name="Vatra", price_lek=700, offer_type="daily", **restaurant_overrides):
         localized_name = {"sq": name, "en": name}
         restaurant = await create_restaurant(name=name, **restaurant_overrides)
-        item = await create_menu_item(await create_section(restaurant), name=localized_name, price_lek=price_lek)
+        section = await create_section(restaurant, name=DEFAULT_SECTION_NAME)
+        item = await create_menu_item(section, name=localized_name, price_lek=price_lek)
         offer = await create_offer(
             restaurant, title=localized_name, offer_price_lek=price_lek, type=offer_type, menu_item_id=item.id
         )

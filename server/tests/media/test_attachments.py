@@ -2,7 +2,7 @@ import pytest
 
 from pjata.media.service import UNATTACHED_RETENTION, delete_user_media, require_own_upload
 from pjata.media.tasks import purge_unattached_media
-from tests.restaurants.editing import VALIDATION_CASES, get_field_errors
+from tests.support.validation import VALIDATION_CASES, get_field_errors
 
 KEY_FIELD_BY_COLLECTION = {"restaurants": "coverKey", "menu-items": "photoKey", "offers": "photoKey"}
 

@@ -4,7 +4,7 @@ import pytest
 
 from pjata.menus.models import MenuItem
 from pjata.menus.schemas import MAX_ITEMS_PER_MENU
-from tests.restaurants.editing import (
+from tests.support.validation import (
     ALBANIAN_ONLY,
     BOTH_LANGUAGES,
     VALIDATION_CASES,
@@ -50,7 +50,9 @@ async def test_create_item_with_existing_id_conflicts(owner_client, item_body, s
 
 async def test_concurrent_creates_stop_at_item_limit(owner_client, item_body, session, section):
     values = {"section_id": section.id, "restaurant_id": section.restaurant_id, "name": ALBANIAN_ONLY, "price_lek": 1}
-    session.add_all(MenuItem(**values, position=position) for position in range(MAX_ITEMS_PER_MENU - 1))
+    session.add_all(
+        MenuItem(**values, section_name=section.name, position=position) for position in range(MAX_ITEMS_PER_MENU - 1)
+    )
     await session.commit()
 
     responses = await asyncio.gather(*(owner_client.post("/menu-items", json=item_body) for _ in range(5)))

@@ -5,7 +5,7 @@ import pytest
 from pjata.menus.models import DEFAULT_SECTION_NAME, MenuSection
 from pjata.menus.schemas import MAX_SECTIONS_PER_MENU
 from pjata.menus.section_service import get_or_create_section
-from tests.restaurants.editing import ALBANIAN_ONLY, get_error, get_field_errors
+from tests.support.validation import ALBANIAN_ONLY, get_error, get_field_errors
 
 SALADS = {"sq": "Sallatë", "en": "Salads"}
 

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.restaurants.editing import VALIDATION_CASES
+from tests.support.validation import VALIDATION_CASES
 
 # The stored status, and the start in hours from now. The worker has not reached the "due" offers yet.
 OFFER_PHASES = {

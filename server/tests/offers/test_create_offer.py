@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.restaurants.editing import VALIDATION_CASES, get_error, get_field_errors, submit_case
+from tests.support.validation import VALIDATION_CASES, get_error, get_field_errors, submit_case
 
 
 @pytest.mark.parametrize("case", VALIDATION_CASES["offers"]["cases"], ids=lambda case: case["name"])

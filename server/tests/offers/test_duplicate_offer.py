@@ -7,7 +7,7 @@ import pytest
 from pjata.core.clock import TIRANE
 from pjata.offers.duplication import get_next_window
 from pjata.offers.models import Offer
-from tests.restaurants.editing import BOTH_LANGUAGES, get_error
+from tests.support.validation import BOTH_LANGUAGES, get_error
 
 
 def parse_local_time(text):

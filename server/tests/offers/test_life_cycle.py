@@ -3,7 +3,7 @@ from sqlalchemy import select
 
 from pjata.offers import tasks
 from pjata.offers.models import Offer
-from tests.restaurants.editing import ALBANIAN_ONLY, get_error, get_field_errors
+from tests.support.validation import ALBANIAN_ONLY, get_error, get_field_errors
 
 
 @pytest.mark.parametrize(

@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.restaurants.editing import get_field_errors
+from tests.support.validation import get_field_errors
 
 
 @pytest.fixture

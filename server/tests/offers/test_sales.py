@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.restaurants.editing import BOTH_LANGUAGES, get_error
+from tests.support.validation import BOTH_LANGUAGES, get_error
 
 
 @pytest.fixture

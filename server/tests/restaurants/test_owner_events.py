@@ -8,7 +8,7 @@ import pytest
 
 from pjata.live.events import CHANNEL
 from pjata.offers.tasks import transition_due_offers
-from tests.restaurants.editing import ALBANIAN_ONLY, BOTH_LANGUAGES
+from tests.support.validation import ALBANIAN_ONLY, BOTH_LANGUAGES
 
 SENTINEL = "sentinel"
 VISIBLE_WRITES = [

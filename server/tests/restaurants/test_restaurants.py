@@ -6,7 +6,7 @@ import pytest
 from pjata.core.errors import UnauthenticatedError
 from pjata.follows.models import Follow
 from pjata.restaurants.service import MAX_RESTAURANTS_PER_OWNER, publish_restaurant
-from tests.restaurants.editing import ALBANIAN_ONLY, get_error, get_field_errors
+from tests.support.validation import ALBANIAN_ONLY, get_error, get_field_errors
 
 
 @pytest.fixture

@@ -110,6 +110,7 @@ def create_menu_item(insert_row):
     async def create(section, **overrides):
         values = {
             "section_id": section.id,
+            "section_name": section.name,
             "restaurant_id": section.restaurant_id,
             "name": {"sq": "Margarita", "en": "Margherita"},
             "price_lek": 700,
