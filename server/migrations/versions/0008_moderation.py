@@ -17,12 +17,13 @@ def upgrade() -> None:
         sa.Column("restaurant_id", sa.Uuid(), sa.ForeignKey("restaurants.id", ondelete="CASCADE"), index=True),
         sa.Column("offer_id", sa.Uuid(), sa.ForeignKey("offers.id", ondelete="SET NULL"), index=True),
         sa.Column("offer_title", postgresql.JSONB(), nullable=False),
-        sa.Column("chat_message_id", sa.Uuid(), sa.ForeignKey("chat_messages.id", ondelete="CASCADE"), index=True),
+        sa.Column("question_text", sa.Text(), nullable=False),
+        sa.Column("reply_text", sa.Text(), nullable=False),
         sa.Column("reason", sa.String(32), nullable=False),
         sa.Column("note", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("resolved_at", sa.DateTime(timezone=True)),
-        sa.CheckConstraint("num_nonnulls(restaurant_id, chat_message_id) = 1", name="single_target"),
+        sa.CheckConstraint("(restaurant_id IS NULL) = (target_type = 'chat_message')", name="restaurant_unless_reply"),
     )
     op.create_index("ix_reports_open", "reports", ["created_at"], postgresql_where=sa.text("resolved_at IS NULL"))
     op.create_table(

@@ -8,18 +8,15 @@ from uuid import UUID
 
 from sqlalchemy import Row, Select, and_, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from pjata.admin.models import ModerationAction
 from pjata.admin.schemas import RestaurantSearchParams
-from pjata.assistant.models import ChatMessage
 from pjata.core.search import build_search_conditions, build_search_values
-from pjata.reports.models import Report, ReportReason
+from pjata.reports.models import IS_OPEN_REPORT, IS_REPLY_REPORT, Report, ReportReason
 from pjata.restaurants.models import Restaurant
 from pjata.users.models import User
 
 PAGE_SIZE = 25
-IS_OPEN = Report.resolved_at.is_(None)
 
 Columns = TypeVarTuple("Columns")
 
@@ -38,9 +35,9 @@ async def fetch_page(session: AsyncSession, query: Select[*Columns], page_number
 
 async def count_open_reports(session: AsyncSession) -> Row[int, int]:
     query = select(
-        func.count(Report.restaurant_id).label("restaurants"), func.count(Report.chat_message_id).label("replies")
+        func.count(Report.restaurant_id).label("restaurants"), func.count().filter(IS_REPLY_REPORT).label("replies")
     )
-    return (await session.execute(query.where(IS_OPEN))).one()
+    return (await session.execute(query.where(IS_OPEN_REPORT))).one()
 
 
 async def list_reported_restaurants(
@@ -49,7 +46,7 @@ async def list_reported_restaurants(
     query = (
         select(Restaurant, func.count(), func.array_agg(Report.reason.distinct()), func.max(Report.created_at))
         .join(Report, Report.restaurant_id == Restaurant.id)
-        .where(IS_OPEN)
+        .where(IS_OPEN_REPORT)
         .group_by(Restaurant.id)
         # By reporters, so that one person's repeated reports do not move a restaurant to the top.
         .order_by(func.count(Report.reporter_id.distinct()).desc(), func.min(Report.created_at), Restaurant.id)
@@ -64,20 +61,13 @@ async def list_restaurant_reports(
         select(Report, User.email)
         .join(User, User.id == Report.reporter_id)
         .where(Report.restaurant_id == restaurant_id)
-        .order_by(IS_OPEN.desc(), Report.created_at.desc(), Report.id)
+        .order_by(IS_OPEN_REPORT.desc(), Report.created_at.desc(), Report.id)
     )
     return await fetch_page(session, query, page_number)
 
 
-async def list_reported_replies(session: AsyncSession, page_number: int) -> NumberedPage[Report, str, str]:
-    question = aliased(ChatMessage)
-    query = (
-        select(Report, question.text, ChatMessage.text)
-        .join(ChatMessage, ChatMessage.id == Report.chat_message_id)
-        .outerjoin(question, question.id == ChatMessage.reply_to_id)
-        .where(IS_OPEN)
-        .order_by(Report.created_at, Report.id)
-    )
+async def list_reported_replies(session: AsyncSession, page_number: int) -> NumberedPage[Report]:
+    query = select(Report).where(IS_OPEN_REPORT, IS_REPLY_REPORT).order_by(Report.created_at, Report.id)
     return await fetch_page(session, query, page_number)
 
 

@@ -9,12 +9,12 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pjata.admin.models import ModerationAction
-from pjata.admin.queries import IS_OPEN, NumberedPage, list_actions, list_restaurant_reports
+from pjata.admin.queries import NumberedPage, list_actions, list_restaurant_reports
 from pjata.admin.service import get_restaurant
 from pjata.menus.models import MenuItem, MenuItemStatus, MenuSection
 from pjata.offers.models import Offer, OfferStatus
 from pjata.offers.state import get_effective_status
-from pjata.reports.models import Report
+from pjata.reports.models import IS_OPEN_REPORT, Report
 from pjata.restaurants.models import Restaurant
 from pjata.users.models import User
 
@@ -32,7 +32,7 @@ class RestaurantReview:
 
 
 async def list_offers(session: AsyncSession, restaurant_id: UUID, now: datetime) -> list[tuple[Offer, OfferStatus]]:
-    has_open_report = exists().where(Report.offer_id == Offer.id, IS_OPEN)
+    has_open_report = exists().where(Report.offer_id == Offer.id, IS_OPEN_REPORT)
     offers = await session.scalars(
         select(Offer)
         .where(Offer.restaurant_id == restaurant_id, Offer.status != OfferStatus.DRAFT)

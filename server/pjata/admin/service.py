@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pjata.admin.models import ModerationAction, ModerationActionType
 from pjata.core.errors import ConflictError, NotFoundError
 from pjata.live.events import emit_restaurant_event
-from pjata.reports.models import Report
+from pjata.reports.models import IS_OPEN_REPORT, Report
 from pjata.restaurants.models import Restaurant, RestaurantStatus
 from pjata.users.models import User
 
@@ -23,9 +23,12 @@ async def get_restaurant(session: AsyncSession, restaurant_id: UUID, for_update:
 
 
 async def resolve_reports(session: AsyncSession, condition: ColumnElement[bool], now: datetime) -> int:
-    """Close the open reports that match `condition`, and return their count."""
+    """Close the open reports that match `condition`, erase their copies of chat messages, and return their count."""
     report_ids = await session.scalars(
-        update(Report).where(condition, Report.resolved_at.is_(None)).values(resolved_at=now).returning(Report.id)
+        update(Report)
+        .where(condition, IS_OPEN_REPORT)
+        .values(resolved_at=now, question_text="", reply_text="")
+        .returning(Report.id)
     )
     return len(report_ids.all())
 

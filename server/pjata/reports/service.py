@@ -24,7 +24,8 @@ class TargetColumns:
     restaurant_id: UUID | None = None
     offer_id: UUID | None = None
     offer_title: LocalizedText = field(default_factory=build_empty_text)
-    chat_message_id: UUID | None = None
+    question_text: str = ""
+    reply_text: str = ""
 
 
 async def find_visible_target(
@@ -44,10 +45,13 @@ async def find_visible_target(
             )
             return TargetColumns(offer.restaurant_id, offer.id, offer.title) if offer else None
         case ReportTargetType.CHAT_MESSAGE:
-            message_id = await session.scalar(
-                select(ChatMessage.id).filter_by(id=target_id, user_id=user.id, role=ChatRole.ASSISTANT)
+            reply = await session.scalar(
+                select(ChatMessage).filter_by(id=target_id, user_id=user.id, role=ChatRole.ASSISTANT)
             )
-            return TargetColumns(chat_message_id=message_id) if message_id else None
+            if reply is None:
+                return None
+            question_text = await session.scalar(select(ChatMessage.text).filter_by(id=reply.reply_to_id))
+            return TargetColumns(question_text=question_text or "", reply_text=reply.text)
 
 
 async def create_report(session: AsyncSession, user: User, body: ReportCreate, now: datetime) -> ReportRead:

@@ -12,6 +12,7 @@ from pjata.follows.models import Follow
 from pjata.live.events import emit_restaurant_event
 from pjata.media.service import delete_user_media
 from pjata.notifications.models import Notification
+from pjata.reports.models import IS_REPLY_REPORT, Report
 from pjata.restaurants.models import IS_LIVE_RESTAURANT, Restaurant, RestaurantStatus
 from pjata.users.models import User
 from pjata.users.push_tokens import detach_push_tokens
@@ -34,6 +35,8 @@ async def request_account_deletion(session: AsyncSession, user: User, now: datet
     await detach_push_tokens(session, User.id == user.id)
     for model in (RefreshToken, Follow, Notification, ChatMessage):
         await session.execute(delete(model).filter_by(user_id=user.id))
+    # These reports hold copies of chat messages.
+    await session.execute(delete(Report).where(Report.reporter_id == user.id, IS_REPLY_REPORT))
     await session.execute(delete(OneTimeCode).where(OneTimeCode.email == user.email))
     await unpublish_owned_restaurants(session, user, now)
 

@@ -5,6 +5,7 @@ import pytest
 
 from pjata.assistant.models import ChatMessage, ChatRole
 from pjata.offers.models import OfferStatus
+from pjata.reports.models import Report
 from pjata.restaurants.models import RestaurantStatus
 
 MARKUP = "<script>{{ 7 * 7 }}{count}</script>"
@@ -16,12 +17,13 @@ def list_headings(response):
 
 
 @pytest.fixture
-async def reply_report(insert_row, create_report, diner, clock):
+async def reply_report(insert_row, diner, diner_client, session, clock):
     values = {"user_id": diner.id, "created_at": clock.get_time()}
     await insert_row(ChatMessage(role=ChatRole.USER, text="Earlier message", **values))
     question = await insert_row(ChatMessage(role=ChatRole.USER, text="Is byrek gluten free?", **values))
     reply = await insert_row(ChatMessage(role=ChatRole.ASSISTANT, text=MARKUP, reply_to_id=question.id, **values))
-    return await create_report(chat_message_id=reply.id)
+    body = {"targetType": "chat_message", "targetId": str(reply.id), "reason": "offensive"}
+    return await session.get(Report, (await diner_client.post("/reports", json=body)).json()["id"])
 
 
 async def test_queue_orders_restaurants_by_reporter_count(admin_browser, create_restaurant, create_report, create_user):
@@ -111,6 +113,25 @@ async def test_replies_page_shows_only_reported_exchange(admin_browser, reply_re
     response = await admin_browser.get("/admin/replies")
 
     assert re.findall(r'"user-text">(.*?)</p>', response.text) == ["Is byrek gluten free?", ESCAPED_MARKUP]
+
+
+async def test_reported_reply_outlasts_cleared_chat(admin_browser, reply_report, diner_client):
+    await diner_client.delete("/chat")
+
+    assert ESCAPED_MARKUP in (await admin_browser.get("/admin/replies")).text
+
+
+async def test_account_deletion_removes_reported_reply_at_once(reply_report, diner_client, reload_row):
+    await diner_client.delete("/me")
+
+    assert await reload_row(reply_report) is None
+
+
+async def test_dismissal_erases_copy_of_exchange(admin_browser, submit_form, reply_report, reload_row):
+    await submit_form("/admin/replies/dismiss", report_ids=str(reply_report.id))
+
+    report = await reload_row(reply_report)
+    assert (report.question_text, report.reply_text) == ("", "")
 
 
 async def test_dismissed_reply_leaves_replies_page(admin_browser, submit_form, reply_report):

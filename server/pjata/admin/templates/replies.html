@@ -5,13 +5,13 @@
 {% block lead %}{{ t.admin.replies.lead }}{% endblock %}
 
 {% block content %}
-  {% for report, question, reply in page.rows %}
+  {% for (report,) in page.rows %}
     <article class="card list">
       <div class="thread">
-        {% if question %}
-          <figure class="bubble question"><figcaption>{{ t.admin.replies.question }}</figcaption><p class="user-text">{{ question }}</p></figure>
+        {% if report.question_text %}
+          <figure class="bubble question"><figcaption>{{ t.admin.replies.question }}</figcaption><p class="user-text">{{ report.question_text }}</p></figure>
         {% endif %}
-        <figure class="bubble"><figcaption>{{ t.admin.replies.reply }}</figcaption><p class="user-text">{{ reply }}</p></figure>
+        <figure class="bubble"><figcaption>{{ t.admin.replies.reply }}</figcaption><p class="user-text">{{ report.reply_text }}</p></figure>
       </div>
       <div class="row wrap">
         <div class="row-content">

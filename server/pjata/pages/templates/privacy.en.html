@@ -15,7 +15,7 @@
       <li><strong>Your latest location</strong> or chosen city, to about 100 metres, for notifications about nearby offers. We keep no location history.</li>
       <li><strong>What you follow,</strong> your notifications and whether you read them, and your phone’s notification token if you allow notifications.</li>
       <li><strong>Your chat</strong> with the assistant.</li>
-      <li><strong>Your reports.</strong> Our team sees them with your email address; the restaurant doesn’t. If you report an assistant reply, the team sees that reply and the message it answers.</li>
+      <li><strong>Your reports.</strong> Our team sees them with your email address; the restaurant doesn’t. If you report an assistant reply, the team sees that reply and the message it answers. We keep those two until they are reviewed, even if you clear your chat.</li>
     </ul>
 
     <h2>If you run a restaurant</h2>

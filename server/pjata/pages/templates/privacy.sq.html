@@ -15,7 +15,7 @@
       <li><strong>Vendndodhjen e fundit</strong> ose qytetin e zgjedhur, me saktësi rreth 100 metra, për njoftimet e ofertave pranë teje. Nuk mbajmë historik vendndodhjesh.</li>
       <li><strong>Çfarë ndjek,</strong> njoftimet e tua dhe nëse i ke lexuar, si dhe identifikuesin e njoftimeve të telefonit nëse i lejon ato.</li>
       <li><strong>Bisedën tënde</strong> me asistentin.</li>
-      <li><strong>Raportimet e tua.</strong> Ekipi ynë i sheh bashkë me emailin tënd; restoranti jo. Nëse raporton një përgjigje të asistentit, ekipi sheh atë përgjigje dhe mesazhin të cilit i përgjigjet.</li>
+      <li><strong>Raportimet e tua.</strong> Ekipi ynë i sheh bashkë me emailin tënd; restoranti jo. Nëse raporton një përgjigje të asistentit, ekipi sheh atë përgjigje dhe mesazhin të cilit i përgjigjet. Këto të dyja i mbajmë derisa të shqyrtohen, edhe nëse e fshin bisedën.</li>
     </ul>
 
     <h2>Nëse drejton një restorant</h2>
