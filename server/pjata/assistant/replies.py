@@ -55,8 +55,8 @@ DRAFT_PROPOSED: LocalizedText = {
     "en": "Here’s a draft. It goes live only when you confirm.",
 }
 OLD_LEK_CONVERTED: LocalizedText = {
-    "sq": "Çmimin e ktheva nga lekë të vjetra në {price} L.",
-    "en": "I converted the price from old lek to {price} L.",
+    "sq": "Çmimin e ktheva nga lekë të vjetra në {price}.",
+    "en": "I converted the price from old lek to {price}.",
 }
 RESTAURANT_UNPUBLISHED: LocalizedText = {
     "sq": "Restoranti yt është i fshehur, prandaj klientët nuk do ta shohin ende.",

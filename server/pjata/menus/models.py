@@ -8,7 +8,7 @@ from pjata.core.database import Entity, build_enum_literal
 from pjata.core.search import build_localized_search_column, build_search_index
 from pjata.core.text import LocalizedText, build_empty_text
 
-DEFAULT_SECTION_NAME: LocalizedText = {"sq": "Pjatat", "en": "Dishes"}
+DEFAULT_SECTION_NAME: LocalizedText = {"sq": "Gatime", "en": "Dishes"}
 
 
 class MenuItemSource(StrEnum):

@@ -35,7 +35,7 @@ async def test_create_restaurant_starts_menu_with_one_section(owner_client, post
     response = await post_restaurant()
 
     menu = (await owner_client.get(f"/me/restaurants/{response.json()['id']}/menu")).json()
-    assert [section["name"] for section in menu["sections"]] == [{"sq": "Pjatat", "en": "Dishes"}]
+    assert [section["name"] for section in menu["sections"]] == [{"sq": "Gatime", "en": "Dishes"}]
 
 
 @pytest.mark.parametrize(
