@@ -28,7 +28,8 @@ async def interrupt_on_disconnect(websocket: WebSocket, subscription: Subscripti
 
 async def stream_events(websocket: WebSocket, hub: EventHub) -> None:
     try:
-        await asyncio.wait_for(hub.listening.wait(), LISTENER_TIMEOUT_SECONDS)
+        async with asyncio.timeout(LISTENER_TIMEOUT_SECONDS):
+            await hub.listening.wait()
     except TimeoutError as error:
         raise WebSocketException(status.WS_1013_TRY_AGAIN_LATER, "The database listener is disconnected") from error
 

@@ -132,7 +132,7 @@ async def publish_current_values(session: AsyncSession, offer: Offer, now: datet
     """Validate a draft or an edited offer, then make it scheduled or active according to `starts_at`."""
     raise_field_errors(list_offer_publish_errors(offer, now))
     if offer.is_daily_dish:
-        await clear_previous_daily_dish(session, offer)
+        await clear_previous_daily_dish(session, offer, now)
     was_active = offer.status == OfferStatus.ACTIVE
     offer.status = OfferStatus.ACTIVE if offer.starts_at <= now else OfferStatus.SCHEDULED
     if was_active:
@@ -141,15 +141,18 @@ async def publish_current_values(session: AsyncSession, offer: Offer, now: datet
         await emit_offer_event(session, LiveEventType.OFFER_ACTIVATED, offer)
 
 
-async def clear_previous_daily_dish(session: AsyncSession, offer: Offer) -> None:
+async def clear_previous_daily_dish(session: AsyncSession, offer: Offer, now: datetime) -> None:
     # Flushing the changes to `offer` first would violate uq_offers_daily_dish.
     with session.no_autoflush:
-        await session.execute(
+        previous = await session.scalar(
             update(Offer)
             .where(Offer.restaurant_id == offer.restaurant_id, Offer.local_date == get_local_date(offer.starts_at))
             .where(Offer.is_daily_dish, IS_PUBLISHED_OFFER, Offer.id != offer.id)
             .values(is_daily_dish=False)
+            .returning(Offer)
         )
+    if previous and get_effective_status(previous, now) == OfferStatus.ACTIVE:
+        await emit_offer_event(session, LiveEventType.OFFER_CHANGED, previous)
 
 
 def require_status(offer: Offer, now: datetime, *expected_statuses: OfferStatus) -> None:

@@ -26,6 +26,7 @@ VISIBLE_WRITES = [
     ("PATCH /offers/{scheduled}", {"startsAt": "2027-03-10T12:00+01:00"}, "offer_activated"),
     ("PATCH /offers/{active}", {"startsAt": "2027-03-10T13:00+01:00"}, "offer_changed"),
     ("PATCH /offers/{active}", {"offerPriceLek": 600}, "offer_changed"),
+    ("PATCH /offers/{scheduled}", {"isDailyDish": True}, "offer_changed"),
     ("POST /offers/{active}/sales", None, "offer_changed"),
     ("POST /offers/{last_unit}/sales", None, "offer_expired"),
     ("POST /offers/{active}/withdraw", None, "offer_withdrawn"),
@@ -67,7 +68,7 @@ def send_write(owner_client, create_section, create_menu_item, create_offer, clo
             "draft": await create_offer(restaurant, status="draft"),
             "future_draft": await create_offer(restaurant, status="draft", starts_at=next_hour),
             "scheduled": await create_offer(restaurant, status="scheduled", starts_at=next_hour),
-            "active": await create_offer(restaurant, quantity=5),
+            "active": await create_offer(restaurant, quantity=5, is_daily_dish=True),
             "last_unit": await create_offer(restaurant, quantity=1),
             "expired": await create_offer(restaurant, status="expired"),
         }
