@@ -78,6 +78,8 @@ async def update_user(session: AsyncSession, user: User, changes: UserUpdate, no
         await attach_push_token(session, user, changes.push_token, changes.push_platform)
     elif changes.push_token is None:
         await detach_push_tokens(session, User.id == user.id)
+    # After the push token's lock, whose holder may be waiting for this user's row.
+    await lock_user(session, user)
     apply_changes(user, changes, include=COPIED_FIELDS)
     record_consents(user, changes, now)
     return user

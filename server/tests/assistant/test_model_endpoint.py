@@ -9,7 +9,8 @@ from pjata.integrations.assistant_model import Intent, build_assistant_model
 from pjata.integrations.language_model import load_prompt
 from pjata.offers.models import Offer
 from pjata.users.models import UserRole
-from tests.integrations.model_endpoint import (
+from tests.support.factories import TIRANA_CENTRE
+from tests.support.model_endpoint import (
     COMPLETIONS_PATH,
     build_completion,
     build_model_settings,
@@ -17,7 +18,6 @@ from tests.integrations.model_endpoint import (
     get_request_data,
     serve_output,
 )
-from tests.support.factories import TIRANA_CENTRE
 
 ANSWER_OUTPUT = {"intent": {"kind": "answer", "text": "Answer"}}
 OFFER_INTENT = {"kind": "offer", "title": {"sq": "Ofertë dreke", "en": "Lunch offer"}, "price": 500}

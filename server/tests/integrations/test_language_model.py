@@ -19,7 +19,7 @@ from pjata.integrations.language_model import (
     build_messages,
     build_text_model,
 )
-from tests.integrations.model_endpoint import (
+from tests.support.model_endpoint import (
     COMPLETIONS_PATH,
     build_completion,
     build_model_settings,

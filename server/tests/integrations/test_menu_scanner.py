@@ -9,7 +9,7 @@ from PIL import Image
 from dev.settings import SERVER_DIRECTORY
 from pjata.integrations.menu_scanner import TesseractMenuScanner, build_menu_scanner
 from pjata.integrations.scan_results import RecognizedItem, ScanError
-from tests.integrations.model_endpoint import (
+from tests.support.model_endpoint import (
     COMPLETIONS_PATH,
     build_completion,
     build_model_settings,

@@ -2,7 +2,7 @@ import pytest
 
 from pjata.integrations.language_model import ModelResponseError
 from pjata.integrations.translator import SourceText, build_translator
-from tests.integrations.model_endpoint import build_model_settings, get_request_data, serve_output
+from tests.support.model_endpoint import build_model_settings, get_request_data, serve_output
 
 SOURCES = [SourceText(text="Supë", target_language="en"), SourceText(text="Bread", target_language="sq")]
 

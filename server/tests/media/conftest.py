@@ -3,7 +3,7 @@ from io import BytesIO
 import pytest
 
 from pjata.media.service import store_upload
-from tests.media.images import build_image
+from tests.support.images import build_image
 
 
 @pytest.fixture

@@ -7,7 +7,7 @@ from pjata.core.body_limits import MAX_UPLOAD_FILE_BYTES
 from pjata.core.rate_limits import WINDOW, RateLimitCounter
 from pjata.media.service import UPLOAD_RATE_LIMIT
 from pjata.media.storage import get_image_path
-from tests.media.images import build_image, build_png_with_declared_size, encode_image
+from tests.support.images import build_image, build_png_with_declared_size, encode_image
 from tests.support.validation import get_error
 
 WHITE = (255, 255, 255)

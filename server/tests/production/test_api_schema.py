@@ -23,9 +23,9 @@ from pjata.auth.tokens import create_access_token
 from pjata.follows.models import Follow
 from pjata.notifications.models import Notification
 from pjata.scans.models import ScanJob
-from tests.media.images import build_image
 from tests.support.application import build_settings
 from tests.support.factories import TIRANA_CENTRE
+from tests.support.images import build_image
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", 12))
 SEED = int(os.environ.get("FUZZ_SEED", 1))

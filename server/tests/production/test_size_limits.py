@@ -11,7 +11,7 @@ import httpx
 import psutil
 import pytest
 
-from tests.media.images import build_image, build_png_with_declared_size
+from tests.support.images import build_image, build_png_with_declared_size
 
 MEBIBYTE = 1024 * 1024
 MEMORY_HEADROOM_BYTES = 96 * MEBIBYTE

@@ -12,8 +12,8 @@ from pjata.app import ROUTERS
 from pjata.auth.dependencies import get_current_owner
 from pjata.media.service import store_upload
 from pjata.scans.models import ScanJob
-from tests.media.images import build_image
 from tests.support.database import TABLES
+from tests.support.images import build_image
 from tests.support.validation import BOTH_LANGUAGES, VALIDATION_CASES
 
 

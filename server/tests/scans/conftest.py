@@ -1,10 +1,8 @@
-from io import BytesIO
-
 import pytest
-from PIL import Image
 
 from pjata.integrations.scan_results import RecognizedItem
 from pjata.scans.jobs import process_scan
+from tests.support.images import build_image
 
 
 class RecordingJobQueue:
@@ -46,11 +44,9 @@ def scanner(integrations):
 
 @pytest.fixture
 def upload_scan(owner_client, restaurant):
-    blank_image = BytesIO()
-    Image.new("RGB", (60, 80), "white").save(blank_image, "JPEG")
 
     async def upload(client=owner_client, content=None, **fields):
-        files = {"file": ("menu.jpg", content or blank_image.getvalue())}
+        files = {"file": ("menu.jpg", content or build_image())}
         return await client.post("/scans", data={"restaurantId": str(restaurant.id)} | fields, files=files)
 
     return upload

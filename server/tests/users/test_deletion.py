@@ -1,7 +1,6 @@
 from io import BytesIO
 
 import pytest
-from PIL import Image
 from psycopg import AsyncConnection
 from sqlalchemy import func, inspect, select, text
 
@@ -9,6 +8,7 @@ from pjata.admin.models import ModerationAction
 from pjata.assistant.models import ChatMessage
 from pjata.auth.codes import send_code
 from pjata.auth.models import CodePurpose, RefreshToken
+from pjata.core.errors import UnauthenticatedError
 from pjata.follows.models import Follow
 from pjata.live.events import CHANNEL
 from pjata.media.service import store_upload
@@ -17,7 +17,10 @@ from pjata.notifications.tasks import notify_followers
 from pjata.offers.models import OfferSale
 from pjata.reports.models import Report
 from pjata.scans.models import ScanJob
+from pjata.users.schemas import UserUpdate
+from pjata.users.service import update_user
 from pjata.users.tasks import purge_deleted_accounts
+from tests.support.images import build_image
 
 # An administrator has no account. A rate limit counter has only a hashed key, and expires within an hour.
 TABLES_WITHOUT_USER_DATA = {"admin_sessions", "alembic_version", "categories", "rate_limit_counters"}
@@ -39,8 +42,7 @@ def list_media_files(settings):
 @pytest.fixture
 def upload_image(session, settings, clock):
     async def upload(user, is_private=False):
-        file = BytesIO()
-        Image.new("RGB", (8, 8)).save(file, "JPEG")
+        file = BytesIO(build_image())
         key = await store_upload(session, settings, user, file, clock.get_time(), is_private=is_private)
         await session.commit()
         return key
@@ -162,3 +164,10 @@ async def test_old_token_is_refused_after_email_is_reused(diner, diner_client, c
     await create_user(email=diner.email)
 
     assert (await diner_client.get("/me")).status_code == 401
+
+
+async def test_position_is_not_stored_when_deletion_follows_authentication(create_user, session, clock):
+    user = await create_user(deletion_requested_at=clock.get_time())
+
+    with pytest.raises(UnauthenticatedError):
+        await update_user(session, user, UserUpdate(last_lat=41.3, last_lng=19.8), clock.get_time())
