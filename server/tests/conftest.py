@@ -1,1 +1,6 @@
-pytest_plugins = ["tests.support.database", "tests.support.application", "tests.support.factories"]
+pytest_plugins = [
+    "tests.support.application",
+    "tests.support.database",
+    "tests.support.database_proxy",
+    "tests.support.factories",
+]

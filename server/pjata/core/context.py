@@ -1,5 +1,7 @@
 """What an entry point hands to routes and tasks."""
 
+import asyncio
+
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker
 
 from pjata.core.settings import Settings
@@ -12,3 +14,4 @@ class AppContext:
         self.integrations = integrations
         self.engine = engine
         self.session_factory = async_sessionmaker(engine, expire_on_commit=False)
+        self.read_semaphore = asyncio.Semaphore(settings.database_pool_size)
