@@ -14,6 +14,7 @@ from pjata.media.schemas import MediaSize
 MAX_PIXEL_COUNT = 25_000_000
 # Pillow allocates a pointer per row, so the pixel count alone does not bound its memory.
 MAX_SIDE_PIXELS = 30_000
+STRIP_HEIGHT_PIXELS = 64
 DIMENSION_LIMIT_MESSAGE = f"The image exceeds {MAX_PIXEL_COUNT} pixels in total or {MAX_SIDE_PIXELS} on one side"
 # Pillow raises SyntaxError for a malformed PNG chunk, and IndexError or struct.error for truncated EXIF data.
 DECODE_ERRORS = (OSError, ValueError, SyntaxError, IndexError, struct.error)
@@ -38,8 +39,8 @@ class Rendition:
 
 # Largest first, because each rendition is downscaled from the previous one.
 PUBLIC_RENDITIONS = (Rendition(MediaSize.FULL, 1600, 82), Rendition(MediaSize.THUMBNAIL, 480, 78))
-# OCR must resolve the small print of a whole menu page.
-PRIVATE_RENDITIONS = (Rendition(MediaSize.FULL, 4096, 92),)
+# The largest size at which a menu scanner reads a page.
+PRIVATE_RENDITIONS = (Rendition(MediaSize.FULL, 2400, 92),)
 
 
 def encode_renditions(file: BinaryIO, renditions: Sequence[Rendition]) -> dict[MediaSize, bytes]:
@@ -57,7 +58,6 @@ def decode_image(file: BinaryIO, max_side_pixels: int) -> Image.Image:
     try:
         image = open_image(file, max_side_pixels)
         transpose = TRANSPOSE_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
-        image = convert_to_rgb(image)
         image = downscale_image(image, max_side_pixels)
     except UnidentifiedImageError as error:
         raise InvalidInputError("The file's content is not JPEG or PNG", ErrorCode.IMAGE_UNSUPPORTED) from error
@@ -65,8 +65,6 @@ def decode_image(file: BinaryIO, max_side_pixels: int) -> Image.Image:
         raise PayloadTooLargeError(DIMENSION_LIMIT_MESSAGE, ErrorCode.IMAGE_TOO_LARGE) from error
     except DECODE_ERRORS as error:
         raise InvalidInputError(f"The image cannot be decoded: {error}", ErrorCode.IMAGE_CORRUPT) from error
-    # The JPEG encoder would copy a comment from `info`.
-    image.info.clear()
     return image if transpose is None else image.transpose(transpose)
 
 
@@ -85,20 +83,20 @@ def convert_to_rgb(image: Image.Image) -> Image.Image:
         # `convert` clips 16-bit samples instead of scaling them.
         return image.point(lambda sample: sample / 256).convert("RGB")
     if not image.has_transparency_data:
-        return convert_mode(image, "RGB")
-    foreground = convert_mode(image, "RGBA")
+        return image.convert("RGB")
+    foreground = image.convert("RGBA")
     background = Image.new("RGB", image.size, "white")
     background.paste(foreground, mask=foreground)
     return background
 
 
-def convert_mode(image: Image.Image, mode: str) -> Image.Image:
-    # `convert` copies every pixel even when the mode already matches.
-    return image if image.mode == mode else image.convert(mode)
-
-
 def downscale_image(image: Image.Image, max_side_pixels: int) -> Image.Image:
+    """Return an RGB image. It is converted and narrowed in strips, because a full-size copy can take 100 MB."""
     scale = min(1, max_side_pixels / max(image.size))
     # Not `thumbnail`, which rounds the short side of a very narrow image down to 0.
     width, height = (max(1, round(side * scale)) for side in image.size)
-    return image.resize((width, height), Image.Resampling.LANCZOS)
+    narrowed = Image.new("RGB", (width, image.height))
+    for top in range(0, image.height, STRIP_HEIGHT_PIXELS):
+        strip = convert_to_rgb(image.crop((0, top, image.width, top + STRIP_HEIGHT_PIXELS)))
+        narrowed.paste(strip.resize((width, strip.height), Image.Resampling.LANCZOS), (0, top))
+    return narrowed.resize((width, height), Image.Resampling.LANCZOS)

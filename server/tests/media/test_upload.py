@@ -5,6 +5,7 @@ from PIL import ExifTags, Image, ImageOps
 
 from pjata.core.body_limits import MAX_UPLOAD_FILE_BYTES
 from pjata.core.rate_limits import WINDOW, RateLimitCounter
+from pjata.integrations.ocr.preprocessing import WORKING_SIZE
 from pjata.media.service import UPLOAD_RATE_LIMIT
 from pjata.media.storage import get_image_path
 from tests.support.images import build_image, build_png_with_declared_size, encode_image
@@ -153,11 +154,11 @@ async def test_upload_enforces_rate_limit(post_file, insert_row, owner, clock, r
     assert response.status_code == expected
 
 
-async def test_private_upload_keeps_camera_resolution(create_upload, settings):
+async def test_private_upload_keeps_scanner_resolution(create_upload, settings):
     key = await create_upload(size=(3024, 4032), is_private=True)
 
     with Image.open(get_image_path(settings, key, is_private=True)) as image:
-        assert image.size == (3024, 4032)
+        assert max(image.size) == max(WORKING_SIZE)
 
 
 @pytest.mark.parametrize("size", ["full", "thumbnail"])
