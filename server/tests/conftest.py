@@ -3,4 +3,5 @@ pytest_plugins = [
     "tests.support.database",
     "tests.support.database_proxy",
     "tests.support.factories",
+    "tests.support.network",
 ]

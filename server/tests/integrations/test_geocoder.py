@@ -86,3 +86,10 @@ async def test_failure_raises_error_without_position(status, body, geocoder, htt
 
     with pytest.raises(GeocoderError, match=r"^GET /reverse failed with \w+$"):
         await geocoder.find_nearest_place(POINT)
+
+
+async def test_unavailable_geocoder_raises_error(unavailable_address):
+    geocoder = PhotonGeocoder(f"http://{unavailable_address}", timeout_seconds=0.2)
+
+    with pytest.raises(GeocoderError):
+        await geocoder.find_nearest_place(POINT)

@@ -1,5 +1,3 @@
-import socket
-
 import pytest
 from kombu import Connection
 from kombu.exceptions import OperationalError
@@ -15,9 +13,8 @@ def test_task_reaches_named_queue():
     assert (message.headers["task"], message.payload[0]) == ("reports.build", ["42"])
 
 
-def test_send_to_hanging_broker_times_out():
-    with socket.create_server(("127.0.0.1", 0)) as broker_socket:
-        job_queue = CeleryJobQueue(f"redis://127.0.0.1:{broker_socket.getsockname()[1]}", timeout_seconds=0.1)
+def test_send_to_hanging_broker_times_out(hanging_address):
+    job_queue = CeleryJobQueue(f"redis://{hanging_address}", timeout_seconds=0.1)
 
-        with pytest.raises(OperationalError, match="Timeout"):
-            job_queue.send_task("reports.build", ("42",), "reports")
+    with pytest.raises(OperationalError, match="Timeout"):
+        job_queue.send_task("reports.build", ("42",), "reports")

@@ -91,9 +91,9 @@ async def test_hanging_server_times_out(smtp_server):
         await SmtpMailer(f"smtp://{smtp_server.address}", SENDER, timeout_seconds=0.2).send_email(EMAIL)
 
 
-async def test_unreachable_server_raises_error(unused_tcp_port):
+async def test_unreachable_server_raises_error(refusing_address):
     with pytest.raises(MailerError, match="SMTPConnectError"):
-        await SmtpMailer(f"smtp://127.0.0.1:{unused_tcp_port}", SENDER).send_email(EMAIL)
+        await SmtpMailer(f"smtp://{refusing_address}", SENDER).send_email(EMAIL)
 
 
 @pytest.mark.parametrize(("scheme", "expected_message"), [("smtp", "STARTTLS"), ("smtps", "SSL")])

@@ -1,4 +1,3 @@
-import socket
 from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 from uuid import uuid4
@@ -93,14 +92,13 @@ async def test_unexpected_response_raises_error(gateway, push_endpoint, status, 
         await gateway.send_pushes([PUSH], NOW)
 
 
-async def test_unreachable_gateway_raises_error(unused_tcp_port):
+async def test_unreachable_gateway_raises_error(refusing_address):
     with pytest.raises(PushGatewayError, match="ConnectError"):
-        await GorushPushGateway(f"http://127.0.0.1:{unused_tcp_port}", "al.pjata.app").send_pushes([PUSH], NOW)
+        await GorushPushGateway(f"http://{refusing_address}", "al.pjata.app").send_pushes([PUSH], NOW)
 
 
-async def test_hanging_gateway_times_out():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+async def test_hanging_gateway_times_out(hanging_address):
+    gateway = GorushPushGateway(f"http://{hanging_address}", "al.pjata.app", timeout_seconds=0.2)
 
-        with pytest.raises(PushGatewayError, match="TimeoutError"):
-            await GorushPushGateway(url, "al.pjata.app", timeout_seconds=0.2).send_pushes([PUSH], NOW)
+    with pytest.raises(PushGatewayError, match="TimeoutError"):
+        await gateway.send_pushes([PUSH], NOW)

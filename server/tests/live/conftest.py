@@ -1,14 +1,13 @@
-import asyncio
 import socket
 from contextlib import ExitStack
 
 import pytest
-import uvicorn
 from sqlalchemy import text
 
 from benchmarks.api_process import run_api_process
 from pjata.live.events import emit_restaurant_event
 from pjata.live.listener import APPLICATION_NAME
+from tests.support.network import format_address, serve_app
 
 
 @pytest.fixture(scope="module")
@@ -20,14 +19,10 @@ def api_processes(database_url):
 
 @pytest.fixture
 async def live_url(app):
-    """Serve the application with uvicorn in this process. The small send buffer makes backpressure start early."""
-    server = uvicorn.Server(uvicorn.Config(app, log_config=None, ws_per_message_deflate=False))
-    with socket.create_server(("127.0.0.1", 0)) as server_socket:
+    async with serve_app(app, ws_per_message_deflate=False) as server_socket:
+        # A small send buffer makes backpressure start early.
         server_socket.setsockopt(socket.SOL_SOCKET, socket.SO_SNDBUF, 4096)
-        task = asyncio.create_task(server.serve([server_socket]))
-        yield f"ws://127.0.0.1:{server_socket.getsockname()[1]}/live"
-        server.should_exit = True
-        await task
+        yield f"ws://{format_address(server_socket)}/live"
 
 
 @pytest.fixture

@@ -1,5 +1,4 @@
 import asyncio
-import socket
 
 import pytest
 
@@ -97,16 +96,28 @@ async def test_gateway_outage_keeps_inbox_row_and_delays_push(
     assert (await list_notified_user_ids(), gorush.list_tokens()) == ([follower.id], [follower.push_token])
 
 
-async def test_gateway_hang_delays_push(follower, create_notified_offer, context, integrations, clock, gorush):
+async def test_unavailable_gateway_delays_push(
+    follower, create_notified_offer, context, integrations, clock, gorush, unavailable_address
+):
     await create_notified_offer()
     working_gateway = integrations.push_gateway
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        url = f"http://127.0.0.1:{listener.getsockname()[1]}"
-        integrations.push_gateway = GorushPushGateway(url, "al.pjata.app", timeout_seconds=0.2)
-        await send_due_pushes(context)
+    integrations.push_gateway = GorushPushGateway(f"http://{unavailable_address}", "al.pjata.app", timeout_seconds=0.2)
+    await send_due_pushes(context)
     integrations.push_gateway = working_gateway
     clock.advance_time(seconds=30)
 
     await send_due_pushes(context)
 
     assert gorush.list_tokens() == [follower.push_token]
+
+
+@pytest.mark.usefixtures("unavailable_broker")
+async def test_offer_published_during_broker_outage_notifies_later(
+    follower, restaurant, create_offer, owner_client, context, list_notified_user_ids
+):
+    offer = await create_offer(restaurant, status="draft")
+    await asyncio.wait_for(owner_client.post(f"/offers/{offer.id}/publish"), timeout=60)
+
+    await notify_followers(context)
+
+    assert await list_notified_user_ids() == [follower.id]

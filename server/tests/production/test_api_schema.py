@@ -6,14 +6,12 @@ FUZZ_EXAMPLE_COUNT and FUZZ_SEED select a longer or a different run.
 
 import asyncio
 import os
-import socket
 from datetime import timedelta
 from uuid import uuid4
 
 import hypothesis
 import pytest
 import schemathesis
-import uvicorn
 from hypothesis import strategies
 from schemathesis import GenerationMode, checks
 
@@ -26,6 +24,7 @@ from pjata.scans.models import ScanJob
 from tests.support.application import build_settings
 from tests.support.factories import TIRANA_CENTRE
 from tests.support.images import build_image
+from tests.support.network import format_address, serve_app
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", 12))
 SEED = int(os.environ.get("FUZZ_SEED", 1))
@@ -56,12 +55,8 @@ def load_operations():
 
 @pytest.fixture(scope="module")
 async def base_url(shared_app):
-    server = uvicorn.Server(uvicorn.Config(shared_app, log_config=None, lifespan="off"))
-    with socket.create_server(("127.0.0.1", 0)) as server_socket:
-        task = asyncio.create_task(server.serve([server_socket]))
-        yield f"http://127.0.0.1:{server_socket.getsockname()[1]}"
-        server.should_exit = True
-        await task
+    async with serve_app(shared_app, lifespan="off") as server_socket:
+        yield f"http://{format_address(server_socket)}"
 
 
 @pytest.fixture

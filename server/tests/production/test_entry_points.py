@@ -1,5 +1,7 @@
 import json
 import socket
+import subprocess
+import sys
 
 import httpx
 import pytest
@@ -7,6 +9,7 @@ from websockets.exceptions import ConnectionClosed
 from websockets.frames import CloseCode
 from websockets.sync.client import connect
 
+from dev.settings import SERVER_DIRECTORY
 from tests.support.factories import TIRANA_CENTRE
 
 TIMEOUT_SECONDS = 60
@@ -96,3 +99,11 @@ def test_sigterm_closes_sockets_and_completes_request_in_flight(start_api):
         assert stream.readline().startswith(b"HTTP/1.1 2")
     api.process.wait(TIMEOUT_SECONDS)
     assert json.loads(api.log_path.read_text().splitlines()[-1])["event"] == "api_stopped"
+
+
+def test_api_does_not_import_ocr_or_model_libraries():
+    script = "import sys, pjata.app; print(*sys.modules)"
+
+    module_names = subprocess.check_output([sys.executable, "-c", script], cwd=SERVER_DIRECTORY, text=True).split()
+
+    assert {"numpy", "openai", "pytesseract"}.isdisjoint(module_names)

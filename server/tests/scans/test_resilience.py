@@ -1,6 +1,5 @@
 import asyncio
 import signal
-import socket
 import subprocess
 import sys
 
@@ -51,17 +50,6 @@ async def finish_blocked_attempt(context, scan_id, scanner):
 
     yield finish
     await finish()
-
-
-@pytest.fixture(params=["refusing", "hanging"])
-def unavailable_broker(request, integrations):
-    with socket.socket() as broker_socket:
-        broker_socket.bind(("127.0.0.1", 0))
-        if request.param == "hanging":
-            broker_socket.listen()
-        # With this timeout, an upload that waited for the broker would never finish.
-        integrations.job_queue = CeleryJobQueue(f"redis://127.0.0.1:{broker_socket.getsockname()[1]}", 3600)
-        yield
 
 
 @pytest.mark.usefixtures("unavailable_broker")
