@@ -64,6 +64,7 @@ def build_asyncpg_url(database_url: str) -> URL:
 def create_pooled_engine(settings: Settings) -> AsyncEngine:
     server_settings = {
         "statement_timeout": f"{settings.statement_timeout_seconds}s",
+        "timezone": "UTC",
         # With the default of 4 the planner avoids the nearest-neighbour index.
         "random_page_cost": "1.1",
         # Compiling a query takes longer than running any of ours.

@@ -1,4 +1,10 @@
+from typing import TypeVar
+
+from sqlalchemy import SQLColumnExpression
+
 from pjata.core.text import Language, LocalizedText
+
+IntegerT = TypeVar("IntegerT", int, SQLColumnExpression[int | None])
 
 THOUSANDS_SEPARATOR: LocalizedText = {"sq": ".", "en": ","}
 
@@ -7,6 +13,6 @@ def format_price(price_lek: int, language: Language) -> str:
     return f"{price_lek:,} L".replace(",", THOUSANDS_SEPARATOR[language])
 
 
-def divide_half_up(dividend: int, divisor: int) -> int:
+def divide_half_up(dividend: IntegerT, divisor: IntegerT) -> IntegerT:
     # Integer arithmetic, because round() turns 12.5 into 12.
     return (2 * dividend + divisor) // (2 * divisor)

@@ -1,10 +1,12 @@
-"""Map pins. The list is never truncated, because the app clusters it and a cluster's count must be exact."""
+"""Map pins. The list is never truncated, because the app clusters it and a cluster's count must be exact.
+
+PostgreSQL writes the JSON, because building a city's thousands of pins in Python would block the event loop.
+"""
 
 from datetime import datetime
 from functools import lru_cache
-from uuid import UUID
 
-from sqlalchemy import and_, bindparam, or_, select
+from sqlalchemy import Label, Select, Text, and_, bindparam, cast, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pjata.geo.filters import (
@@ -16,8 +18,8 @@ from pjata.geo.filters import (
     build_restaurant_search_conditions,
 )
 from pjata.geo.nearby import IS_WITHIN_RADIUS, STATEMENT_CACHE_SIZE, AnySelect, build_radius_values
-from pjata.geo.schemas import MapPin, MapPinOffer, MapPinParams, SearchTarget
-from pjata.offers.discount import calculate_discount_percent
+from pjata.geo.schemas import MapPinParams, SearchTarget
+from pjata.offers.discount import DISCOUNT_PERCENT
 from pjata.offers.models import Offer
 from pjata.restaurants.models import Restaurant
 
@@ -36,41 +38,36 @@ def build_target_conditions(names: ParameterNames, target: SearchTarget | None) 
     return build_restaurant_search_conditions(names, target or SearchTarget.RESTAURANT)
 
 
-@lru_cache(STATEMENT_CACHE_SIZE)
-def build_pin_statement(names: ParameterNames, target: SearchTarget | None, crosses_antimeridian: bool) -> AnySelect:
-    """Select one row per matching offer, and one row for a restaurant that has none."""
+def select_pin_offers(names: ParameterNames, target: SearchTarget | None) -> AnySelect:
     offer_condition = build_offer_condition(names, match_query=target == SearchTarget.DISH)
-    statement = (
-        select(Restaurant.id, Restaurant.name, Restaurant.lat, Restaurant.lng, Restaurant.category_ids[1])
-        .add_columns(Offer.original_price_lek, Offer.offer_price_lek, Offer.ends_at)
-        .outerjoin_from(Restaurant, Offer, and_(Offer.restaurant_id == Restaurant.id, offer_condition))
+    discount_percent: Label[int | None] = DISCOUNT_PERCENT.label("discountPercent")
+    offers = (
+        select(discount_percent, Offer.offer_price_lek.label("offerPriceLek"), Offer.ends_at.label("endsAt"))
+        .where(Offer.restaurant_id == Restaurant.id, offer_condition)
+        .order_by(discount_percent.desc().nulls_last(), Offer.offer_price_lek)
+        .correlate(Restaurant)
+    )
+    return select(offers.subquery().table_valued())
+
+
+@lru_cache(STATEMENT_CACHE_SIZE)
+def build_pin_statement(names: ParameterNames, target: SearchTarget | None, crosses_antimeridian: bool) -> Select[str]:
+    pins = (
+        select(Restaurant.id, Restaurant.name, Restaurant.lat, Restaurant.lng)
+        .add_columns(Restaurant.category_ids[1].label("categoryId"))
+        .add_columns(func.array(select_pin_offers(names, target).scalar_subquery()).label("offers"))
         .where(build_restaurant_condition(names), build_bounds_condition(crosses_antimeridian))
         .where(*build_target_conditions(names, target))
     )
-    return statement.where(IS_WITHIN_RADIUS) if "radius" in names else statement
+    if "radius" in names:
+        pins = pins.where(IS_WITHIN_RADIUS)
+    return select(cast(func.json_agg(pins.subquery().table_valued()), Text))
 
 
-def rank_offer(offer: MapPinOffer) -> tuple[int, int]:
-    return -(offer.discount_percent or 0), offer.offer_price_lek
-
-
-async def list_map_pins(session: AsyncSession, params: MapPinParams, now: datetime) -> list[MapPin]:
+async def fetch_map_pins_json(session: AsyncSession, params: MapPinParams, now: datetime) -> str:
+    """Return a JSON array of `MapPin`."""
     values = build_filter_values(params, now)
     if (origin := params.get_origin()) and params.radius:
         values |= build_radius_values(origin, params.radius)
     statement = build_pin_statement(frozenset(values), params.target, params.west > params.east)
-    rows = await session.execute(statement, values)
-
-    pins: dict[UUID, MapPin] = {}
-    for restaurant_id, name, lat, lng, category_id, original_price_lek, offer_price_lek, ends_at in rows:
-        if restaurant_id not in pins:
-            pins[restaurant_id] = MapPin(
-                id=restaurant_id, name=name, lat=lat, lng=lng, category_id=category_id, offers=[]
-            )
-        if offer_price_lek is not None:
-            discount_percent = calculate_discount_percent(original_price_lek, offer_price_lek)
-            offer = MapPinOffer(discount_percent=discount_percent, offer_price_lek=offer_price_lek, ends_at=ends_at)
-            pins[restaurant_id].offers.append(offer)
-    for pin in pins.values():
-        pin.offers.sort(key=rank_offer)
-    return list(pins.values())
+    return await session.scalar(statement, values) or "[]"

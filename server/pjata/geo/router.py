@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from pjata.core.dependencies import Context, Now, Session
 from pjata.geo import pins, service
@@ -10,9 +10,9 @@ from pjata.geo.schemas import GeocodeParams, GeocodeResult, MapPin, MapPinParams
 router = APIRouter(tags=["geo"])
 
 
-@router.get("/map-pins")
-async def list_map_pins(params: Annotated[MapPinParams, Query()], session: Session, now: Now) -> list[MapPin]:
-    return await pins.list_map_pins(session, params, now)
+@router.get("/map-pins", response_model=list[MapPin])
+async def list_map_pins(params: Annotated[MapPinParams, Query()], session: Session, now: Now) -> Response:
+    return Response(await pins.fetch_map_pins_json(session, params, now), media_type="application/json")
 
 
 @router.get("/geocode")

@@ -1,11 +1,10 @@
-from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum, auto
 from typing import Annotated, Self
 from uuid import UUID
 
 from fastapi import Query
-from pydantic import Field, model_validator, with_config
+from pydantic import Field, model_validator
 
 from pjata.core.pagination import PageParams
 from pjata.core.schemas import MAX_PRICE_LEK, ApiModel, Latitude, Longitude
@@ -74,26 +73,19 @@ class MapPinParams(FilterParams, OriginParams):
         return self
 
 
-# Dataclasses, because a response holds thousands of pins and models are slower to create and to collect.
-@with_config(ApiModel.model_config)
-@dataclass(slots=True)
-class MapPinOffer:
+class MapPinOffer(ApiModel):
     discount_percent: int | None
     offer_price_lek: int
     ends_at: datetime
 
 
-@with_config(ApiModel.model_config)
-@dataclass(slots=True)
-class MapPin:
+class MapPin(ApiModel):
     id: UUID
     name: str
     lat: float
     lng: float
     category_id: UUID
-    offers: Annotated[
-        list[MapPinOffer], Field(description="Best first. The badge shows the first one that has not ended.")
-    ]
+    offers: list[MapPinOffer] = Field(description="Best first. The badge shows the first one that has not ended.")
 
 
 class GeocodeParams(OriginParams):

@@ -14,9 +14,18 @@ async def test_pin_has_marker_fields(create_restaurant, create_offer, category_i
         "id": str(restaurant.id),
         "name": restaurant.name,
         "categoryId": str(category_ids["grill"]),
-        "offers": [{"discountPercent": 30, "offerPriceLek": 700, "endsAt": "2027-03-10T13:00:00Z"}],
+        "offers": [{"discountPercent": 30, "offerPriceLek": 700, "endsAt": "2027-03-10T13:00:00+00:00"}],
         **TIRANA_CENTRE,
     }
+
+
+@pytest.mark.parametrize(("original_price_lek", "expected"), [(800, 13), (701, 0), (None, None)])
+async def test_pin_discount_rounds_half_up(original_price_lek, expected, restaurant, create_offer, fetch_rows):
+    await create_offer(restaurant, original_price_lek=original_price_lek, offer_price_lek=700)
+
+    [pin] = await fetch_rows("/map-pins")
+
+    assert pin["offers"][0]["discountPercent"] == expected
 
 
 async def test_pin_offers_are_sorted_by_discount_then_price(restaurant, create_offer, fetch_rows):
