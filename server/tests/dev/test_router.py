@@ -9,6 +9,7 @@ from dev.stand_ins.push_gateway import RecordingPushGateway
 from pjata.core.error_handlers import register_error_handlers
 from pjata.integrations.mailer import OutgoingEmail
 from pjata.integrations.push_gateway import Push
+from pjata.pages.rendering import render_error_page
 
 LAN_ADDRESS = "192.0.2.10"
 
@@ -18,7 +19,7 @@ def build_dev_client(context):
     app = FastAPI()
     app.state.context = context
     app.include_router(router)
-    register_error_handlers(app)
+    register_error_handlers(app, render_error_page)
 
     def build(client_ip="127.0.0.1"):
         return AsyncClient(transport=ASGITransport(app, client=(client_ip, 1234)), base_url="http://api.test")
