@@ -57,10 +57,16 @@ def list_crossing_boxes(words: list[Word], x: int) -> list[Box]:
     return [box for box in boxes if box.left - box.height / 3 < x < box.right + box.height / 3]
 
 
+def list_title_boxes(words: list[Word], first_gutter: int) -> list[Box]:
+    """A centred title can miss the gutter. It is then above the whole first column and above every price."""
+    body_top = min(word.box.top for word in words if word.box.left < first_gutter or split_prices(word.text)[1])
+    return [word.box for word in words if word.box.bottom < body_top]
+
+
 def find_spanning_lines(words: list[Word], gutters: list[int], page: Box) -> list[Box]:
     crossing_boxes = [box for x in gutters for box in list_crossing_boxes(words, x)]
     lines: list[Box] = []
-    for box in sorted(crossing_boxes, key=lambda box: box.top):
+    for box in sorted(crossing_boxes + list_title_boxes(words, gutters[0]), key=lambda box: box.top):
         if not lines or box.top > lines[-1].bottom:
             lines.append(Box(page.left, box.top - box.height // 3, page.right, box.bottom + box.height // 3))
     return lines

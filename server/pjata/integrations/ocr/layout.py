@@ -101,7 +101,7 @@ def classify_line(line: Line, gap_above: int, entry: Entry | None, style: NameSt
         return LineRole.DESCRIPTION if is_smaller or is_list else LineRole.NAME_CONTINUATION
     if list_column_sizes(line.text):
         return LineRole.HEADING
-    if is_smaller or is_list or (is_lowercase and not is_larger):
+    if is_smaller or ((is_list or is_lowercase) and not is_larger):
         return LineRole.DESCRIPTION
     if is_larger or is_detached or (line.text.isupper() and not style.is_uppercase):
         return LineRole.HEADING

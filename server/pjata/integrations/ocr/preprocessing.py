@@ -1,5 +1,7 @@
 """Converts a photo of a menu to level black text on white, at the size that Tesseract reads best."""
 
+from math import ceil
+
 import numpy as np
 from PIL import Image, ImageChops, ImageFilter, ImageOps
 from PIL.Image import Resampling
@@ -31,7 +33,10 @@ def extract_foreground(grayscale: Image.Image) -> Image.Image:
 
     The absolute difference covers light text on dark. Dividing by the local contrast cancels shadows.
     """
-    background = grayscale.reduce(BACKGROUND_REDUCTION).filter(ImageFilter.MedianFilter(11))
+    width, height = (ceil(side / BACKGROUND_REDUCTION) for side in grayscale.size)
+    # Sampled, because averaging would mix dense text into the background.
+    samples = grayscale.resize((width, height), Resampling.NEAREST)
+    background = samples.filter(ImageFilter.MedianFilter(11))
     difference = ImageChops.difference(grayscale, background.resize(grayscale.size, Resampling.BILINEAR))
     peaks = difference.reduce(2).filter(ImageFilter.MaxFilter(5)).resize(background.size, Resampling.NEAREST)
     contrast = peaks.filter(ImageFilter.MaxFilter(7)).resize(grayscale.size, Resampling.BILINEAR)

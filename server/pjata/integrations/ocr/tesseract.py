@@ -1,4 +1,4 @@
-"""Reads a menu with two Tesseract passes: one locates the columns, and one reads them as a single column."""
+"""Reads a menu with Tesseract. A first pass locates the columns, then each language reads them as one column."""
 
 import os
 from collections import defaultdict
@@ -10,12 +10,13 @@ from PIL import Image, ImageOps
 from pjata.integrations.ocr.columns import list_regions
 from pjata.integrations.ocr.geometry import Box, Word
 from pjata.integrations.ocr.layout import parse_menu
+from pjata.integrations.ocr.merging import merge_readings
 from pjata.integrations.ocr.preprocessing import preprocess_image
 from pjata.integrations.ocr.words import confirm_numbers
 from pjata.integrations.scan_results import RecognizedItem, ScanError, ScanErrorCode
 
 LANGUAGES = ("sqi", "eng")
-PASS_TIMEOUT_SECONDS = 45
+PASS_TIMEOUT_SECONDS = 35
 REGION_GAP = 24
 
 # Tesseract's OpenMP threads busy-wait, which makes it many times slower on a machine with other load.
@@ -41,9 +42,11 @@ def recognize_menu(image: Image.Image) -> list[RecognizedItem]:
             ScanErrorCode.SCANNER_NOT_CONFIGURED,
         )
     page = preprocess_image(image)
-    words = [word for line in recognize_lines(page, SegmentationMode.SPARSE_TEXT) for word in line]
+    words = [word for line in recognize_lines(page, SegmentationMode.SPARSE_TEXT, "eng") for word in line]
     column = stack_regions(page, list_regions(words, Box(0, 0, *page.size)))
-    return parse_menu(confirm_numbers(recognize_lines(column, SegmentationMode.SINGLE_BLOCK), words))
+    albanian_lines = recognize_lines(column, SegmentationMode.SINGLE_BLOCK, "sqi")
+    english_lines = recognize_lines(column, SegmentationMode.SINGLE_BLOCK, "eng")
+    return parse_menu(confirm_numbers(merge_readings(albanian_lines, english_lines), words))
 
 
 def stack_regions(page: Image.Image, regions: list[Box]) -> Image.Image:
@@ -58,13 +61,12 @@ def stack_regions(page: Image.Image, regions: list[Box]) -> Image.Image:
     return ImageOps.expand(column, REGION_GAP, "white")
 
 
-def recognize_lines(image: Image.Image, mode: SegmentationMode) -> list[list[Word]]:
+def recognize_lines(image: Image.Image, mode: SegmentationMode, language: str) -> list[list[Word]]:
     try:
         table = pytesseract.image_to_data(
             image,
-            lang="+".join(LANGUAGES),
-            # The English model has no ë and reads it as é. Without é, the Albanian reading scores higher.
-            config=f"--psm {mode} --dpi 300 -c tessedit_char_blacklist=é",
+            lang=language,
+            config=f"--psm {mode} --dpi 300",
             output_type=pytesseract.Output.DICT,
             timeout=PASS_TIMEOUT_SECONDS,
         )

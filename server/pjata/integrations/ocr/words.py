@@ -11,15 +11,13 @@ from pjata.integrations.ocr.prices import WIDE_GAP
 
 MIN_PHRASE_CONFIDENCE = 70
 LETTERS_PATTERN = re.compile(r"[^\W\d]{3,}")
-# Characters that look alike, in contexts that leave only one reading. The Albanian model has no "w" and no "/".
+# Characters that look alike, in contexts that leave only one reading.
 CORRECTIONS = {
     r"(?<=[1-9])O(?=[\dO]*L?\b)": "0",
-    r"(?<=\d)( ?)m[iI1]l?\b": r"\1ml",
+    r"(?<=\d)( ?)m[iI1!]l?(?!\w)": r"\1ml",
     r"(?<=[A-ZËÇ] )\|(?= [A-ZËÇ])": "I",
     r"(?<=\d0)( ?L ?| )(?:[Il)] (?=\d\d)|[17] (?=\d{4}))": r"\1 / ",
     r"(?<=\d0)( ?L)[17] (?=\d\d)": r"\1 / ",
-    r"vv": "w",
-    r"V[Vv]": "W",
 }
 
 
@@ -28,17 +26,18 @@ def confirm_numbers(word_lines: list[list[Word]], first_pass_words: list[Word]) 
 
     Tesseract's own confidence also counts the spaces, so it is often low for a correctly read "450 L".
     """
-    counts = Counter(get_digits(word) for words in word_lines for word in words)
-    first_pass_counts = Counter(map(get_digits, first_pass_words))
-    confirmed_numbers = {digits for digits in counts if digits and first_pass_counts[digits] >= counts[digits]}
-    return [
-        [replace(word, confidence=100) if get_digits(word) in confirmed_numbers else word for word in words]
-        for words in word_lines
-    ]
+    counts = Counter(number for words in word_lines for word in words for number in list_numbers(word))
+    first_pass_counts = Counter(number for word in first_pass_words for number in list_numbers(word))
+
+    def is_confirmed(word: Word) -> bool:
+        numbers = list_numbers(word)
+        return bool(numbers) and all(first_pass_counts[number] >= counts[number] for number in numbers)
+
+    return [[replace(word, confidence=100) if is_confirmed(word) else word for word in words] for words in word_lines]
 
 
-def get_digits(word: Word) -> str:
-    return re.sub(r"\D", "", word.text)
+def list_numbers(word: Word) -> list[str]:
+    return re.findall(r"\d+", word.text)
 
 
 def split_phrases(words: list[Word]) -> list[list[Word]]:

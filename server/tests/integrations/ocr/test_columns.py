@@ -33,3 +33,11 @@ def test_heading_across_columns_is_read_between_its_neighbors():
     regions = list_regions(words, Box(0, 0, 1000, 500))
 
     assert [(region.left, region.top) for region in regions] == [(0, 0), (470, 0), (0, 190), (0, 240), (470, 240)]
+
+
+def test_title_above_second_column_is_read_first():
+    rows = build_rows({0: "Byrek", 300: "100", 500: "Lakror", 800: "300"}, top=100)
+
+    regions = list_regions([Word("Oda", Box(600, 10, 700, 40), 95), *rows], Box(0, 0, 1000, 500))
+
+    assert [(region.left, region.top) for region in regions] == [(0, 0), (0, 50), (470, 50)]

@@ -4,6 +4,7 @@ import pytest
 
 from pjata.integrations.ocr.geometry import Box, Word
 from pjata.integrations.ocr.layout import parse_menu
+from pjata.integrations.ocr.merging import merge_readings
 from pjata.integrations.ocr.words import confirm_numbers
 
 HEADING = 44
@@ -98,6 +99,28 @@ def test_price_with_low_confidence_needs_agreement_of_first_pass(first_pass_text
     word_lines = confirm_numbers([build_words("Byrek 100 L", confidence=20)], build_words(first_pass_text))
 
     assert list_names_and_prices(parse_menu(word_lines)) == [("Byrek", expected_price)]
+
+
+@pytest.mark.parametrize("english_confidence", [80, 99])
+@pytest.mark.parametrize(
+    ("albanian", "english", "expected"),
+    [
+        ("Qebap 120 Licopë", "Qebap 120 L/copé", ("Qebap / copë", 120)),
+        ("Ton £ qepë 450 L", "Ton & gepé 450L", ("Ton & qepë", 450)),
+        ("Sanduiç VVudy 250", "Sandui¢ Wudy 250", ("Sanduiç Wudy", 250)),
+        ("Sallatë 450L 7 4.5€", "Sallaté 450L / 4.5€", ("Sallatë", 450)),
+    ],
+)
+def test_each_model_supplies_its_own_characters(albanian, english, english_confidence, expected):
+    lines = merge_readings([build_words(albanian)], [build_words(english, confidence=english_confidence)])
+
+    assert list_names_and_prices(parse_menu(lines)) == [expected]
+
+
+def test_large_heading_can_have_a_comma():
+    items = parse_rows("Byrek 100", "Lakror 300", ("Supa, sallata", HEADING), "Turshi 200")
+
+    assert items[-1].section == "Supa, sallata"
 
 
 def test_only_price_without_currency_is_left_empty():
