@@ -27,7 +27,7 @@ export const assistant = {
   },
   spokenMessage: { user: "You: {{text}}", assistant: "Assistant: {{text}}" },
   typing: "The assistant is typing",
-  notConfigured: "The assistant isn’t switched on yet. You can still search and publish from the other tabs.",
+  notConfigured: "The assistant isn’t switched on yet. You can still use the other tabs.",
   editMessage: "Edit message",
   clear: {
     action: "Clear history",

@@ -1,6 +1,6 @@
 export const scan = {
   start: {
-    title: "From paper to menu in one photo",
+    title: "One photo, no typing",
     message: "We read the dishes and prices. You check them before anything is saved.",
     tips: {
       framing: "One page at a time, filling the frame",

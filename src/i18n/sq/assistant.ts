@@ -29,7 +29,7 @@ export const assistant: typeof en = {
   },
   spokenMessage: { user: "Ti: {{text}}", assistant: "Asistenti: {{text}}" },
   typing: "Asistenti po shkruan",
-  notConfigured: "Asistenti nuk është aktivizuar ende. Mund të kërkosh e të publikosh nga skedat e tjera.",
+  notConfigured: "Asistenti nuk është aktivizuar ende. Mund të përdorësh skedat e tjera.",
   editMessage: "Ndrysho mesazhin",
   clear: {
     action: "Fshi historikun",

@@ -2,7 +2,7 @@ import type { scan as en } from "../en/scan";
 
 export const scan: typeof en = {
   start: {
-    title: "Nga letra në menu, me një foto",
+    title: "Mjafton një foto",
     message: "Ne lexojmë gatimet dhe çmimet. Ti i kontrollon para se të ruhen.",
     tips: {
       framing: "Një faqe për çdo foto, e plotë dhe nga afër",

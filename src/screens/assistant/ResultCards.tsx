@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import type { ChatMessage } from "@/api/chat";
 import type { OfferSummary } from "@/api/discovery";
@@ -8,12 +9,11 @@ import { OfferCard } from "@/components/OfferCard";
 import { ThumbnailRow } from "@/components/ThumbnailRow";
 import { Badge } from "@/components/ui/Badge";
 import { GroupedCard } from "@/components/ui/GroupedCard";
+import { spacing } from "@/constants/layout";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useOfferPhase } from "@/hooks/useOfferPhase";
 import { useOpenOffer } from "@/hooks/useOpenOffer";
 import { hasEnded } from "@/utils/offerPhase";
-import { StyleSheet } from "react-native";
-import { spacing } from "@/constants/layout";
 
 export function ResultCards({ offers, menuItems }: Pick<ChatMessage, "offers" | "menuItems">): ReactNode {
   if (offers.length === 0 && menuItems.length === 0) return null;

@@ -50,6 +50,9 @@ export const ReviewRowView = memo(function ReviewRowView({
     return hasText(priceLek) ? undefined : t("scan.review.priceMissing");
   }
 
+  const error = getErrorText();
+  const hint = error ? undefined : getHintText();
+
   return (
     <View style={styles.row}>
       <Touchable
@@ -65,7 +68,7 @@ export const ReviewRowView = memo(function ReviewRowView({
           color={isSelected ? "primary" : "textMuted"}
         />
       </Touchable>
-      <Field error={getErrorText()} hint={getHintText()} style={styles.field}>
+      <Field error={error} style={styles.field}>
         <View style={styles.inputs}>
           <InlineInput
             multiline
@@ -96,11 +99,18 @@ export const ReviewRowView = memo(function ReviewRowView({
             </Text>
           </View>
         </View>
-        {hasText(item.description) && (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {item.description}
-          </Text>
-        )}
+        <View style={!error && styles.notes}>
+          {hasText(item.description) && (
+            <Text variant="caption" color="textMuted" numberOfLines={2}>
+              {item.description}
+            </Text>
+          )}
+          {hint ? (
+            <Text variant="caption" color="warning">
+              {hint}
+            </Text>
+          ) : null}
+        </View>
       </Field>
     </View>
   );
@@ -125,6 +135,8 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.background,
     fontFamily: typography.heading.fontFamily,
   },
+  // Overlaps the padding of the name input.
+  notes: { marginTop: -6, marginBottom: spacing.xs },
   price: { justifyContent: "center" },
   priceInput: { paddingRight: spacing.xl, fontFamily: typography.heading.fontFamily },
   currency: { position: "absolute", right: spacing.md, pointerEvents: "none" },

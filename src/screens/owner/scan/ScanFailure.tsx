@@ -2,12 +2,12 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { type ApiErrorCode, hasErrorCode } from "@/api/errors";
 import type { Schemas } from "@/api/types";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { getErrorMessage } from "@/i18n/errorMessages";
-import { type ApiErrorCode, hasErrorCode } from "@/api/errors";
 
 const PHOTO_ERROR_CODES: ApiErrorCode[] = [
   "image_unsupported",
@@ -40,11 +40,7 @@ export function ScanFailure({ restaurantId, cause, onRetry, onChangePhoto }: Sca
     >
       {canRetry && <Button label={t("common.retry")} icon="refresh" disabled={!isOnline} onPress={onRetry} />}
       {hasScanner && (
-        <Button
-          label={t("scan.failure.changePhoto")}
-          variant={canRetry ? "secondary" : "primary"}
-          onPress={onChangePhoto}
-        />
+        <Button label={t("scan.failure.changePhoto")} variant={canRetry ? "text" : "primary"} onPress={onChangePhoto} />
       )}
       <Button
         label={t("scan.failure.openMenuEditor")}
