@@ -24,7 +24,7 @@ async function saveAndRestore() {
   return restoredClient;
 }
 
-function addLargeSearches() {
+function addLargeQueries() {
   for (let index = 0; index < 100; index++) {
     jest.advanceTimersByTime(1);
     queryClient.setQueryData([...OFFERS_KEY, index], "€".repeat(20_000));
@@ -37,6 +37,16 @@ it("stores no private query", async () => {
   expect((await saveAndRestore()).getQueryCache().getAll()).toEqual([]);
 });
 
+it.each([
+  ["byrek", undefined],
+  [undefined, "offers"],
+])("restores a list with q=%s as %s", async (q, expectedData) => {
+  const queryKey = [...OFFERS_KEY, { radius: 5, q }];
+  queryClient.setQueryData(queryKey, "offers");
+
+  expect((await saveAndRestore()).getQueryData(queryKey)).toBe(expectedData);
+});
+
 it("stores only the first two pages of a list", async () => {
   queryClient.setQueryData(OFFERS_KEY, { pages: ["a", "b", "c"], pageParams: [null, "1", "2"] });
 
@@ -44,7 +54,7 @@ it("stores only the first two pages of a list", async () => {
 });
 
 it("stores the newest queries that fit under Android's row limit", async () => {
-  addLargeSearches();
+  addLargeQueries();
 
   const restoredClient = await saveAndRestore();
 
@@ -55,9 +65,9 @@ it("stores the newest queries that fit under Android's row limit", async () => {
 it.each([
   ["the feed", OFFERS_KEY, { isFeed: true }],
   ["reference data", queryScopes.reference, undefined],
-])("keeps %s when newer searches fill the cache", async (_description, queryKey, meta) => {
+])("keeps %s when newer queries fill the cache", async (_description, queryKey, meta) => {
   await queryClient.fetchQuery({ queryKey, meta, queryFn: () => "x".repeat(30_000) });
-  addLargeSearches();
+  addLargeQueries();
 
   expect((await saveAndRestore()).getQueryData(queryKey)).toHaveLength(30_000);
 });

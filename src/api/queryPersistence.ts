@@ -1,6 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { type DehydratedState, type InfiniteData, matchQuery, partialMatchKey } from "@tanstack/react-query";
+import {
+  type DehydratedState,
+  type InfiniteData,
+  matchQuery,
+  partialMatchKey,
+  type QueryKey,
+} from "@tanstack/react-query";
 import type { PersistedClient, PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
 
 import { hasErrorCode } from "./errors";
@@ -11,7 +17,7 @@ type StoredQuery = DehydratedState["queries"][number];
 // Increment when a public response changes shape.
 const CACHE_VERSION = "1";
 const MAX_PAGE_COUNT = 2;
-// Each group has its own budget, so that searching and panning the map cannot evict Home's lists or the categories.
+// Each group has its own budget, so that details and map pins cannot evict Home's lists or the categories.
 const CACHE_GROUPS = ["reference", "feed", "other"] as const;
 // Android cannot read a row over 2 MB. Three groups at three bytes a character stay under it.
 const MAX_GROUP_CHARACTERS = 200_000;
@@ -22,6 +28,11 @@ export const OFFLINE_CACHE_TIME_MS = 24 * 60 * 60_000;
 function getCacheGroup({ queryKey, meta }: StoredQuery): (typeof CACHE_GROUPS)[number] {
   if (partialMatchKey(queryKey, queryScopes.reference)) return "reference";
   return meta?.isFeed ? "feed" : "other";
+}
+
+/** The next user of a shared phone must not find what the previous one searched for. */
+function hasSearchText(queryKey: QueryKey): boolean {
+  return queryKey.some((part) => typeof part === "object" && part !== null && "q" in part && Boolean(part.q));
 }
 
 function isPaged(data: unknown): data is InfiniteData<unknown> {
@@ -64,6 +75,7 @@ export const queryPersistOptions: Omit<PersistQueryClientOptions, "queryClient">
   dehydrateOptions: {
     shouldDehydrateQuery: (query) =>
       matchQuery({ queryKey: queryScopes.public }, query) &&
+      !hasSearchText(query.queryKey) &&
       query.state.data !== undefined &&
       Date.now() - query.state.dataUpdatedAt < OFFLINE_CACHE_TIME_MS &&
       !hasErrorCode(query.state.error, "not_found"),

@@ -43,7 +43,7 @@ function useScreenQueryOptions(): { subscribed: boolean; gcTime: number } {
   return { subscribed: useIsFocused(), gcTime: OFFLINE_CACHE_TIME_MS };
 }
 
-function useNearbyListQuery<Params extends { q?: string }, Item>(
+function useNearbyListQuery<Params extends object, Item>(
   resource: string,
   listPage: (params: Params, signal: AbortSignal) => Promise<Page<Item>>,
   params: Params,
@@ -56,7 +56,7 @@ function useNearbyListQuery<Params extends { q?: string }, Item>(
     queryFn: ({ pageParam, signal }) => listPage({ ...params, cursor: pageParam }, signal),
     select: flattenPages<Item>,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
-    meta: { isFeed: !params.q },
+    meta: { isFeed: true },
     enabled,
   });
 }
