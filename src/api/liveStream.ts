@@ -39,7 +39,11 @@ function observeConnection(): Observable<SocketSignal> {
       subscriber.next("close");
       subscriber.complete();
     };
-    return () => socket.close();
+    return () => {
+      socket.close();
+      // Android ignores close() while the socket is connecting, and opens it anyway.
+      socket.onopen = () => socket.close();
+    };
   });
 }
 

@@ -56,6 +56,14 @@ it("opens one socket at the API's /live route", () => {
   expect(FakeWebSocket.instances.map((socket) => socket.url)).toEqual(["wss://api.test/live"]);
 });
 
+it("closes a socket that opens after the app has left the foreground", async () => {
+  act(() => focusManager.setFocused(false));
+
+  await openSocket();
+
+  expect(FakeWebSocket.getLatest().isClosed).toBe(true);
+});
+
 describe("while the socket is open", () => {
   beforeEach(openSocket);
 
