@@ -89,7 +89,7 @@ test("profile and account deletion as an owner", async ({ page, context, api, op
   await page.addInitScript(() => localStorage.setItem("pjata.pushPermission", "denied"));
   await openApp({
     account: await api.signInAsOwner(LONGEST_EMAIL),
-    location: { locationSource: "city", localityName: "Gjirokastër" },
+    location: { locationSource: "locality", localityName: "Gjirokastër" },
   });
   await openProfile(page, t);
   await expect(page.getByText(LONGEST_EMAIL)).toBeVisible();

@@ -12,7 +12,7 @@ export const profile: typeof en = {
     inbox: "Të marra",
     unreadCount_one: "{{count}} i ri",
     unreadCount_other: "{{count}} të reja",
-    push: "Njoftimet në telefon",
+    push: "Njoftimet",
     radius: "Rrezja e njoftimeve",
     radiusHint: "Të njoftojmë për ofertat nga ato që ndjek, deri në këtë largësi nga ti.",
   },
@@ -58,7 +58,7 @@ export const profile: typeof en = {
   },
   deleteAccount: {
     action: "Fshi llogarinë",
-    title: "Fshi llogarinë tënde",
+    title: "Fshirja e llogarisë",
     message: "Ky veprim nuk kthehet pas. Ja çfarë fshihet:",
     activity: {
       title: "Të ndjekurat, njoftimet dhe bisedat",

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { GroupedCard } from "@/components/ui/GroupedCard";
-import { ListRow } from "@/components/ui/ListRow";
 import { Icon } from "@/components/ui/Icon";
+import { ListRow } from "@/components/ui/ListRow";
 import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { radii, spacing } from "@/constants/layout";

@@ -41,7 +41,7 @@ export function PreferencesSection(): ReactNode {
       <ListRow
         icon="location-outline"
         label={t("profile.preferences.location")}
-        value={localityName ?? t("profile.preferences.deviceLocation")}
+        description={localityName ?? t("profile.preferences.deviceLocation")}
         onPress={() => navigation.navigate("LocalityPicker")}
       />
     </SettingsSection>
