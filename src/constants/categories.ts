@@ -1,7 +1,7 @@
 import type { ColorName } from "./colors";
 import type { IllustrationName } from "./illustrations";
 
-export interface CategoryStyle {
+interface CategoryStyle {
   illustration: IllustrationName;
   tint: ColorName;
 }

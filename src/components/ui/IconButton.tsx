@@ -8,7 +8,7 @@ import { createStylesHook } from "@/contexts/ThemeContext";
 import { Icon, type IconName } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 
-export type IconButtonVariant = "field" | "surface" | "floating" | "secondary" | "primary" | "plain";
+type IconButtonVariant = "field" | "surface" | "floating" | "secondary" | "primary" | "plain";
 
 const ICON_COLORS: Partial<Record<IconButtonVariant, ColorName>> = { secondary: "primary", primary: "onPrimary" };
 
