@@ -3,12 +3,13 @@ import { type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
 import { spacing } from "@/constants/layout";
-import { MAX_FONT_SCALE, typography } from "@/constants/typography";
+import { typography } from "@/constants/typography";
 import { useTheme } from "@/contexts/ThemeContext";
 
 import { Field, type FieldProps } from "./Field";
 import { useFieldBoxStyles } from "./fieldBoxStyles";
 import { Icon, type IconName } from "./Icon";
+import { useThemedInputProps } from "./useThemedInputProps";
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, "style"> {
   ref?: Ref<TextInput>;
@@ -34,16 +35,14 @@ export function TextField({
   onBlur,
   ...props
 }: TextFieldProps): ReactNode {
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
+  const themedProps = useThemedInputProps();
   const boxStyles = useFieldBoxStyles();
   const [isFocused, setIsFocused] = useState(false);
 
   const inputProps: TextInputProps = {
     "aria-label": label,
-    keyboardAppearance: scheme,
-    maxFontSizeMultiplier: MAX_FONT_SCALE,
-    placeholderTextColor: colors.textMuted,
-    cursorColor: colors.primary,
+    ...themedProps,
     style: [styles.input, props.multiline && styles.multiline, { color: colors.text }],
     onFocus: (event) => {
       setIsFocused(true);

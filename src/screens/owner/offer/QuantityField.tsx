@@ -6,8 +6,9 @@ import { useFieldContext, useFieldErrorMessage } from "@/components/form/formCon
 import { Field } from "@/components/ui/Field";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
+import { useThemedInputProps } from "@/components/ui/useThemedInputProps";
 import { heights } from "@/constants/layout";
-import { MAX_FONT_SCALE, typography } from "@/constants/typography";
+import { typography } from "@/constants/typography";
 import { useTheme } from "@/contexts/ThemeContext";
 import { MAX_QUANTITY } from "@/validation/offer";
 
@@ -16,7 +17,8 @@ import { parseQuantity } from "./offerFormValues";
 /** Holds the text as typed. Blank means no limit. */
 export function QuantityField(): ReactNode {
   const { t } = useTranslation();
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
+  const themedProps = useThemedInputProps();
   const field = useFieldContext<string>();
   const error = useFieldErrorMessage(field.name);
   const quantity = parseQuantity(field.state.value) || 0;
@@ -34,14 +36,12 @@ export function QuantityField(): ReactNode {
           onPress={() => field.handleChange(quantity > 1 ? String(quantity - 1) : "")}
         />
         <TextInput
+          {...themedProps}
           aria-label={t("offerEditor.quantity.label")}
           placeholder={t("offerEditor.quantity.unlimited")}
-          placeholderTextColor={colors.textMuted}
           inputMode="numeric"
           returnKeyType="done"
           selectTextOnFocus
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={field.state.value}
           onChangeText={field.handleChange}
           style={[styles.input, { color: error ? colors.danger : colors.text }]}
