@@ -6,12 +6,13 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { useState } from "react";
 
 import { createOrUpdate } from "@/api/createOrUpdate";
 import * as menuApi from "@/api/ownedMenu";
 import { queryScopes } from "@/api/queryClient";
+import { createResourceWriter } from "@/api/resourceWriter";
 import type { Schemas } from "@/api/types";
-import { pickChangedFields } from "@/utils/pickChangedFields";
 import { upsertById } from "@/utils/upsertById";
 
 type Menu = menuApi.OwnedMenu;
@@ -21,13 +22,6 @@ type Mutation<Data, Variables> = UseMutationResult<Data, Error, Variables>;
 
 export type MenuSectionFields = Pick<Section, "id" | "name">;
 export type MenuItemFields = Omit<Schemas["MenuItemCreate"], "id">;
-
-interface MenuItemSave {
-  id: string;
-  fields: MenuItemFields;
-  /** The fields as the editor loaded or last saved them. Null for a new item. */
-  savedFields: MenuItemFields | null;
-}
 
 /** The lists whose order changed. */
 export interface MenuOrderChanges {
@@ -78,18 +72,20 @@ function storeItem(sections: Section[], menuItem: MenuItem): Section[] {
   );
 }
 
-export function useSaveMenuItemMutation(restaurantId: string): Mutation<MenuItem, MenuItemSave> {
-  return useMenuMutation(
-    restaurantId,
-    ({ id, fields, savedFields }: MenuItemSave) =>
-      savedFields
-        ? menuApi.updateMenuItem(id, pickChangedFields(savedFields, fields))
-        : createOrUpdate(
-            () => menuApi.createMenuItem({ id, ...fields }),
-            () => menuApi.updateMenuItem(id, fields),
-          ),
-    storeItem,
+/** Reads `id` and `initialFields` on the first render only. A new item has no `initialFields`. */
+export function useSaveMenuItemMutation(
+  restaurantId: string,
+  id: string,
+  initialFields: MenuItemFields | undefined,
+): Mutation<MenuItem, MenuItemFields> {
+  const [writeMenuItem] = useState(() =>
+    createResourceWriter({
+      initialFields,
+      create: (fields) => menuApi.createMenuItem({ id, ...fields }),
+      update: (changes) => menuApi.updateMenuItem(id, changes),
+    }),
   );
+  return useMenuMutation(restaurantId, writeMenuItem, storeItem);
 }
 
 export function usePublishMenuItemMutation(restaurantId: string): Mutation<MenuItem, string> {

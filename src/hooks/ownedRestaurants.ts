@@ -5,8 +5,8 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { useState } from "react";
 
-import { createOrUpdate } from "@/api/createOrUpdate";
 import {
   createRestaurant,
   listOwnedRestaurants,
@@ -16,8 +16,8 @@ import {
   updateRestaurant,
 } from "@/api/ownedRestaurants";
 import { queryScopes } from "@/api/queryClient";
+import { createResourceWriter } from "@/api/resourceWriter";
 import type { Schemas } from "@/api/types";
-import { pickChangedFields } from "@/utils/pickChangedFields";
 import { upsertById } from "@/utils/upsertById";
 
 import { useUserQuery } from "./user";
@@ -25,13 +25,6 @@ import { useUserQuery } from "./user";
 const RESTAURANTS_KEY = [...queryScopes.owner, "restaurants"];
 
 export type RestaurantFields = Omit<Schemas["RestaurantCreate"], "id">;
-
-interface RestaurantSave {
-  id: string;
-  fields: RestaurantFields;
-  /** The fields when the editor opened. Absent for a new restaurant. */
-  initialFields?: RestaurantFields;
-}
 
 type RestaurantMutation<Variables> = UseMutationResult<OwnedRestaurant, Error, Variables>;
 
@@ -64,15 +57,19 @@ function useRestaurantMutation<Variables>(
   });
 }
 
-export function useSaveRestaurantMutation(): RestaurantMutation<RestaurantSave> {
-  return useRestaurantMutation(({ id, fields, initialFields }) =>
-    initialFields
-      ? updateRestaurant(id, pickChangedFields(initialFields, fields))
-      : createOrUpdate(
-          () => createRestaurant({ id, ...fields }),
-          () => updateRestaurant(id, fields),
-        ),
+/** Reads `id` and `initialFields` on the first render only. A new restaurant has no `initialFields`. */
+export function useSaveRestaurantMutation(
+  id: string,
+  initialFields: RestaurantFields | undefined,
+): RestaurantMutation<RestaurantFields> {
+  const [writeRestaurant] = useState(() =>
+    createResourceWriter({
+      initialFields,
+      create: (fields) => createRestaurant({ id, ...fields }),
+      update: (changes) => updateRestaurant(id, changes),
+    }),
   );
+  return useRestaurantMutation(writeRestaurant);
 }
 
 export function usePublishRestaurantMutation(): RestaurantMutation<string> {

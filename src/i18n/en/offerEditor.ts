@@ -57,6 +57,7 @@ export const offerEditor = {
     cancel: "Fix the price",
   },
   suspended: "This restaurant is suspended, so you can only save a draft.",
+  ended: "This offer has ended, so these details will be saved as a new offer.",
   saveDraft: "Save draft",
   publish: "Publish",
   saveChanges: "Save changes",

@@ -59,6 +59,7 @@ export const offerEditor: typeof en = {
     cancel: "Ndreq çmimin",
   },
   suspended: "Ky restorant është pezulluar, ndaj mund të ruash vetëm një draft.",
+  ended: "Kjo ofertë ka mbaruar, ndaj këto të dhëna do të ruhen si ofertë e re.",
   saveDraft: "Ruaj draftin",
   publish: "Publiko",
   saveChanges: "Ruaj ndryshimet",

@@ -81,6 +81,31 @@ describe("saving", () => {
     expect(listRequestBodies("patch", `/menu-items/${id}`)).toMatchObject([{ priceLek: 1200 }]);
   });
 
+  it("unpublishes an item that is saved as a draft after its publish timed out", async () => {
+    mockOwnerReads({ menuItems: [{ ...MENU_ITEM, status: "draft" }] });
+    apiMock.onPatch(/^\/menu-items\//).reply(200, { ...MENU_ITEM, status: "draft" });
+    apiMock.onPost("/menu-items/item-1/publish").timeout();
+    apiMock.onPost("/menu-items/item-1/unpublish").reply(200, { ...MENU_ITEM, status: "draft" });
+    await renderEditor({ menuItemId: "item-1" });
+    await pressControl("Publish");
+    await screen.findByText(/That took too long/);
+
+    await pressControl("Save draft");
+
+    await screen.findByText("Draft saved");
+    expect(listRequestBodies("post", "/menu-items/item-1/unpublish")).toHaveLength(1);
+  });
+
+  it("shows a server error that names a two-language field as a whole", async () => {
+    const fieldErrors = [{ field: "name", code: "invalid" }];
+    apiMock.onPatch(/^\/menu-items\//).reply(422, buildErrorResponse("validation_failed", fieldErrors));
+    await renderEditor({ menuItemId: "item-1" });
+
+    await pressControl("Save");
+
+    expect(await screen.findByText("This doesn’t look right.")).toBeOnTheScreen();
+  });
+
   it("creates the section and the item of an assistant draft, then confirms it", async () => {
     const sectionName = { sq: "Supa", en: "Soups" };
     apiMock.onPost("/menu-sections").reply(({ data }) => [201, { ...JSON.parse(data), items: [] }]);

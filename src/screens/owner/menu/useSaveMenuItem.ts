@@ -22,12 +22,12 @@ export function useSaveMenuItem(
   { id, menuItem, proposedSection, defaultValues }: MenuItemEditorSource,
 ): (values: MenuItemFormValues, action: SubmitAction) => Promise<void> {
   const createSectionMutation = useCreateMenuSectionMutation(restaurantId);
-  const saveMutation = useSaveMenuItemMutation(restaurantId);
+  const saveMutation = useSaveMenuItemMutation(restaurantId, id, menuItem && buildMenuItemFields(defaultValues));
   const publishMutation = usePublishMenuItemMutation(restaurantId);
   const unpublishMutation = useUnpublishMenuItemMutation(restaurantId);
   const confirmDraftMutation = useConfirmDraftMutation();
-  const [savedFields, setSavedFields] = useState(menuItem ? buildMenuItemFields(defaultValues) : null);
   const [unsavedSection, setUnsavedSection] = useState(proposedSection);
+  const [mayBePublished, setMayBePublished] = useState(menuItem?.status === "published");
 
   return async (values, action) => {
     if (values.sectionId === unsavedSection?.id) {
@@ -35,13 +35,13 @@ export function useSaveMenuItem(
       setUnsavedSection(undefined);
     }
     // First, because the server rejects incomplete text on a published item.
-    if (action === "draft" && menuItem?.status === "published") await unpublishMutation.mutateAsync(id);
+    if (action === "draft" && mayBePublished) await unpublishMutation.mutateAsync(id);
 
-    const fields = buildMenuItemFields(values);
-    const { status } = await saveMutation.mutateAsync({ id, fields, savedFields });
-    setSavedFields({ ...fields, translatedAuto: undefined });
-
+    const { status } = await saveMutation.mutateAsync(buildMenuItemFields(values));
     if (action === "draft") return;
+
+    // Before the request, because one that times out may still be applied.
+    setMayBePublished(true);
     if (draftMessageId) await confirmDraftMutation.mutateAsync(draftMessageId);
     else if (status === "draft") await publishMutation.mutateAsync(id);
   };

@@ -160,17 +160,17 @@ describe("editing an active offer", () => {
     ]);
   });
 
-  it("sends a field that was reverted after a timeout", async () => {
+  it("publishes the edits as a new offer when the offer ended meanwhile", async () => {
     await renderSavedOffer({});
-    apiMock.onPatch("/offers/offer-1").timeout();
     await fillInput("Offer price", "600");
+    apiMock.onGet("/me/offers/offer-1").reply(200, buildOffer({ id: "offer-1", status: "expired" }));
+    apiMock.onPatch("/offers/offer-1").reply(409, buildErrorResponse("invalid_state"));
     await pressControl("Save changes");
-    await screen.findByText(/^That took too long/);
-    await fillInput("Offer price", "700");
+    await screen.findByText(/^This offer has ended/);
 
-    await pressControl("Save changes");
+    const body = await publishOffer();
 
-    await waitFor(() => expect(listRequestBodies("patch", "/offers/offer-1")[1]).toEqual({ offerPriceLek: 700 }));
+    expect(body).toMatchObject({ id: expect.not.stringContaining("offer-1"), offerPriceLek: 600 });
   });
 
   it("rejects an extension of a last-minute offer to 5 hours", async () => {

@@ -27,7 +27,7 @@ import {
   parseFormValues,
 } from "./offerFormValues";
 import { OfferPreview } from "./OfferPreview";
-import { isPublished } from "./offerStates";
+import { isEnded, isPublished } from "./offerStates";
 import { OfferTemplates } from "./OfferTemplates";
 import { QuantityField } from "./QuantityField";
 import { changeScheduleType } from "./schedule";
@@ -77,7 +77,6 @@ export function OfferForm({ title, restaurant, source }: OfferFormProps): ReactN
     const isDailyDish = defaultValues.isDailyDish || template.isDailyDish;
     const templateValues = { ...buildTemplateValues(template, getCurrentTime()), isDailyDish };
     setValues(templateValues);
-    submission.trackUpload(null);
     setAppliedTemplate({ id: template.id, values: templateValues });
   }
 
@@ -101,6 +100,11 @@ export function OfferForm({ title, restaurant, source }: OfferFormProps): ReactN
       {!canPublish && (
         <Text variant="captionStrong" color="danger">
           {t("offerEditor.suspended")}
+        </Text>
+      )}
+      {isEnded(source.offer) && (
+        <Text variant="captionStrong" color="warning">
+          {t("offerEditor.ended")}
         </Text>
       )}
       {!(source.offer ?? source.template ?? source.draft) && (

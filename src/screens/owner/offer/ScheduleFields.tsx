@@ -12,10 +12,11 @@ import { useCurrentTime } from "@/hooks/useCurrentTime";
 import { useFormatters } from "@/hooks/useFormatters";
 import { getFieldErrorMessage } from "@/i18n/errorMessages";
 import { getCurrentTime } from "@/utils/clock";
+import type { Hours } from "@/utils/shifts";
 import { formatClockTime, resolveClockTime } from "@/utils/tiraneTime";
 import { listTimeWindowErrors } from "@/validation/offer";
 
-import { findClosingTime, type Hours, isClosedAt } from "./closingTime";
+import { findClosingTime, isClosedAt } from "./closingTime";
 import { DurationChips } from "./DurationChips";
 import { listDurationOptions, moveEnd, resolveEndClockTime, resolveSchedule, type Schedule } from "./schedule";
 

@@ -1,7 +1,5 @@
-import type { OwnedRestaurant } from "@/api/ownedRestaurants";
+import type { Hours } from "@/utils/shifts";
 import { getWeekdayIndex, resolveClockTime } from "@/utils/tiraneTime";
-
-export type Hours = OwnedRestaurant["hours"];
 
 interface OpenInterval {
   opensAt: Date;

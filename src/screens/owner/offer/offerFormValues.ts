@@ -2,9 +2,9 @@ import type { OwnedOffer } from "@/api/ownedOffers";
 import type { Schemas } from "@/api/types";
 import { EMPTY_TEXT } from "@/utils/localizedText";
 import { parsePrice } from "@/utils/parsePrice";
+import type { Hours } from "@/utils/shifts";
 import type { OfferFields, OfferInput } from "@/validation/offer";
 
-import type { Hours } from "./closingTime";
 import { DEFAULT_DURATIONS, resolveSchedule, restartSchedule, type Schedule } from "./schedule";
 
 type NumberFieldName = "originalPriceLek" | "offerPriceLek" | "quantity";

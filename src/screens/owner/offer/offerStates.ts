@@ -8,6 +8,10 @@ export function isPublished(offer: OwnedOffer | undefined): boolean {
   return offer?.status === "scheduled" || offer?.status === "active";
 }
 
+export function isEnded(offer: OwnedOffer | undefined): boolean {
+  return offer !== undefined && getOfferState(offer) === "ended";
+}
+
 /** Returns `offer` itself unless it has started or ended by `timeMs`, since the server sent it. */
 export function advanceOffer(offer: OwnedOffer, timeMs: number): OwnedOffer {
   if (!isPublished(offer)) return offer;

@@ -3,10 +3,11 @@ import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { startOfMinute } from "date-fns/startOfMinute";
 
 import type { OwnedOffer } from "@/api/ownedOffers";
+import type { Hours } from "@/utils/shifts";
 import { formatClockTime, resolveClockTime } from "@/utils/tiraneTime";
 import { MAX_LAST_MINUTE_DURATION_MINUTES } from "@/validation/offer";
 
-import { findClosingTime, type Hours } from "./closingTime";
+import { findClosingTime } from "./closingTime";
 
 type OfferType = OwnedOffer["type"];
 
@@ -72,7 +73,7 @@ export function listDurationOptions(schedule: Schedule, hours: Hours, now: Date)
   return [...presets, { minutes: MAX_DURATIONS[type], limit: limit.kind, isSelected }];
 }
 
-/** Places `clockTime` on the day of `start`, or on the next day when it is an earlier time between 00:00 and 06:00. */
+/** Resolves `clockTime` on the day of `start`, or on the next day when it is an earlier time between 00:00 and 06:00. */
 export function resolveEndClockTime(start: Date, clockTime: string): Date {
   const sameDayEnd = resolveClockTime(start, clockTime);
   return sameDayEnd <= start && clockTime <= LATEST_OVERNIGHT_END ? resolveClockTime(start, clockTime, 1) : sameDayEnd;

@@ -1,44 +1,44 @@
 import { randomUUID } from "expo-crypto";
-import { useRef, useState } from "react";
+import { useState } from "react";
 
-import { createOrUpdate } from "@/api/createOrUpdate";
 import { createOffer, type OwnedOffer, publishOffer, updateOffer } from "@/api/ownedOffers";
+import { createResourceWriter } from "@/api/resourceWriter";
 import { useOfferMutation } from "@/hooks/ownedOffers";
-import { pickChangedFields } from "@/utils/pickChangedFields";
 import type { SubmitAction } from "@/validation/listFieldErrors";
 import type { OfferFields } from "@/validation/offer";
 
 import { type OfferSource, pickOfferFields } from "./offerFormValues";
+import { isEnded } from "./offerStates";
 
 interface OfferSave {
   fields: OfferFields;
   action: SubmitAction;
 }
 
-/** Returns a function that writes one offer, however often it is retried. */
+function createOfferWriter(
+  restaurantId: string,
+  id: string,
+  initialFields?: OfferFields,
+): (fields: OfferFields) => Promise<OwnedOffer> {
+  return createResourceWriter({
+    initialFields,
+    create: (fields) => createOffer({ id, restaurantId, ...fields }),
+    update: (changes) => updateOffer(id, changes),
+  });
+}
+
+/** The returned function can be retried. It writes a new offer once `offer` has ended, which makes that one read-only. */
 export function useSaveOffer(
   restaurantId: string,
   { offer, draft }: OfferSource,
 ): (save: OfferSave) => Promise<OwnedOffer> {
-  const [id] = useState(() => offer?.id ?? draft?.payload.id ?? randomUUID());
-  // A PATCH that timed out may have been applied, so the server can hold any of these versions.
-  const versionsRef = useRef(offer ? [pickOfferFields(offer)] : []);
-
-  function updateChangedFields(fields: OfferFields): Promise<OwnedOffer> {
-    const changeSets = versionsRef.current.map((version) => pickChangedFields(version, fields));
-    versionsRef.current.push(fields);
-    return updateOffer(id, Object.assign({}, ...changeSets));
-  }
-
-  function createDraft(fields: OfferFields): Promise<OwnedOffer> {
-    return createOrUpdate(
-      () => createOffer({ id, restaurantId, ...fields }),
-      () => updateOffer(id, fields),
-    );
-  }
+  const [writeOffer] = useState(() =>
+    createOfferWriter(restaurantId, offer?.id ?? draft?.payload.id ?? randomUUID(), offer && pickOfferFields(offer)),
+  );
+  const [writeNewOffer] = useState(() => createOfferWriter(restaurantId, randomUUID()));
 
   return useOfferMutation(async ({ fields, action }: OfferSave) => {
-    const savedOffer = await (offer ? updateChangedFields(fields) : createDraft(fields));
-    return action === "publish" && savedOffer.status === "draft" ? publishOffer(id) : savedOffer;
+    const savedOffer = await (isEnded(offer) ? writeNewOffer(fields) : writeOffer(fields));
+    return action === "publish" && savedOffer.status === "draft" ? publishOffer(savedOffer.id) : savedOffer;
   }).mutateAsync;
 }

@@ -32,7 +32,7 @@ export function useSubmitOffer(
   const saveOffer = useSaveOffer(restaurant.id, source);
   const confirmDraftMutation = useConfirmDraftMutation();
   const showPublishedToast = useShowPublishedToast(restaurant);
-  const markSaved = useDiscardGuard(submission.hasChanges);
+  const allowLeaving = useDiscardGuard(submission.hasChanges);
 
   async function confirmDiscount(originalPriceLek: number | null, offerPriceLek: number): Promise<boolean> {
     const prices = { originalPriceLek, offerPriceLek };
@@ -54,7 +54,7 @@ export function useSubmitOffer(
   }
 
   function leaveEditor(savedOffer: OwnedOffer): void {
-    markSaved();
+    allowLeaving();
     const dashboardParams = { restaurantId: restaurant.id, offerState: getOfferState(savedOffer) };
     navigation.dispatch(source.draft ? StackActions.pop() : StackActions.popTo("OwnerDashboard", dashboardParams));
   }

@@ -38,7 +38,7 @@ export function PinPicker({ editor, categoryId }: { editor: AddressEditor; categ
   });
   useBackOverride(editor.closePicker);
 
-  function followMap(center: Coordinates): void {
+  function movePin(center: Coordinates): void {
     const { lat, lng } = pin ?? initialCenter;
     if (Math.hypot(center.lat - lat, center.lng - lng) > MOVE_TOLERANCE_DEGREES) setPin(center);
   }
@@ -51,7 +51,7 @@ export function PinPicker({ editor, categoryId }: { editor: AddressEditor; categ
           <MapView
             ref={mapRef}
             initialCamera={{ center: initialCenter, zoom: STREET_ZOOM }}
-            onViewportChange={({ center }) => followMap(center)}
+            onViewportChange={({ center }) => movePin(center)}
           />
           <CenterPin categoryId={categoryId} isConfirmed />
           <View style={styles.instruction}>
@@ -79,7 +79,7 @@ export function PinPicker({ editor, categoryId }: { editor: AddressEditor; categ
             label={t("restaurantEditor.pin.confirm")}
             isExpanded
             disabled={!pin}
-            onPress={() => pin && editor.placePin(pin, nearestAddress)}
+            onPress={() => pin && editor.confirmPin(pin, nearestAddress)}
           />
         </ScreenFooter>
       </Screen>

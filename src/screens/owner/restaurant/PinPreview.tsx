@@ -34,7 +34,7 @@ export function PinPreview({ editor, categoryId }: { editor: AddressEditor; cate
               label={t("restaurantEditor.pin.keep")}
               isCompact
               style={styles.button}
-              onPress={() => editor.placePin(previousPin)}
+              onPress={() => editor.confirmPin(previousPin)}
             />
           )}
           <Button

@@ -35,9 +35,9 @@ export function RestaurantForm({ restaurant, categories }: RestaurantFormProps):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const saveMutation = useSaveRestaurantMutation();
   const [id] = useState(() => restaurant?.id ?? randomUUID());
   const [defaultValues] = useState(() => buildRestaurantFormValues(restaurant));
+  const saveMutation = useSaveRestaurantMutation(id, restaurant && buildRestaurantFields(defaultValues));
   const form = useAppForm({ defaultValues });
   const submission = useFormSubmission(form, listRestaurantErrors);
   const allowLeaving = useDiscardGuard(submission.hasChanges);
@@ -48,8 +48,7 @@ export function RestaurantForm({ restaurant, categories }: RestaurantFormProps):
   const [categoryId] = submission.values.categoryIds;
 
   async function saveRestaurant(values: RestaurantFormValues): Promise<void> {
-    const initialFields = restaurant && buildRestaurantFields(defaultValues);
-    await saveMutation.mutateAsync({ id, fields: buildRestaurantFields(values), initialFields });
+    await saveMutation.mutateAsync(buildRestaurantFields(values));
     showToast({ tone: "success", message: t(restaurant ? "restaurantEditor.saved" : "restaurantEditor.created") });
     allowLeaving();
     if (!navigation.isFocused()) return;

@@ -19,10 +19,9 @@ export function VisibilityCard({ restaurant: { id, status } }: { restaurant: Own
   const publishMutation = usePublishRestaurantMutation();
   const unpublishMutation = useUnpublishRestaurantMutation();
 
-  function publishRestaurant(): void {
-    publishMutation
-      .mutateAsync(id)
-      .then(() => showToast({ tone: "success", message: t("restaurantEditor.created") }), showErrorToast);
+  async function publishRestaurant(): Promise<void> {
+    await publishMutation.mutateAsync(id);
+    showToast({ tone: "success", message: t("restaurantEditor.created") });
   }
 
   async function unpublishRestaurant(): Promise<void> {
@@ -33,9 +32,8 @@ export function VisibilityCard({ restaurant: { id, status } }: { restaurant: Own
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await unpublishMutation
-      .mutateAsync(id)
-      .then(() => showToast({ tone: "info", message: t("restaurantEditor.visibility.unpublished") }), showErrorToast);
+    await unpublishMutation.mutateAsync(id);
+    showToast({ tone: "info", message: t("restaurantEditor.visibility.unpublished") });
   }
 
   return (
@@ -51,7 +49,7 @@ export function VisibilityCard({ restaurant: { id, status } }: { restaurant: Own
           label={t("restaurantEditor.visibility.label")}
           isOn={status === "live"}
           disabled={status === "suspended" || !isOnline || publishMutation.isPending || unpublishMutation.isPending}
-          onChange={(isOn) => (isOn ? publishRestaurant() : void unpublishRestaurant())}
+          onChange={(isOn) => void (isOn ? publishRestaurant() : unpublishRestaurant()).catch(showErrorToast)}
         />
       </View>
     </GroupedCard>

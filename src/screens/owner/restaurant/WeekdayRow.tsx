@@ -9,7 +9,8 @@ import { Text } from "@/components/ui/Text";
 import { Toggle } from "@/components/ui/Toggle";
 import { Touchable } from "@/components/ui/Touchable";
 import { spacing } from "@/constants/layout";
-import { isAllDay, type Shift, type Weekday } from "@/utils/shifts";
+import { useFormatters } from "@/hooks/useFormatters";
+import type { Shift, Weekday } from "@/utils/shifts";
 
 interface WeekdayRowProps {
   weekday: Weekday;
@@ -22,12 +23,11 @@ interface WeekdayRowProps {
 
 export function WeekdayRow({ weekday, shifts, onPress, onOpenChange, children }: WeekdayRowProps): ReactNode {
   const { t } = useTranslation();
+  const { formatShifts } = useFormatters();
   const error = useFieldErrorMessage(`hours.${weekday}`);
   const day = t(`common.weekdays.${weekday}`);
   const isExpanded = Boolean(children);
-  const summary = isAllDay(shifts)
-    ? t("common.openStatus.always")
-    : shifts.map((shift) => shift.join(" – ")).join("\n") || t("restaurantEditor.hours.closed");
+  const summary = formatShifts(shifts) || t("restaurantEditor.hours.closed");
 
   return (
     <Field error={error} style={(isExpanded || Boolean(error)) && styles.expanded}>

@@ -10,7 +10,7 @@ import { hasText } from "@/utils/localizedText";
 
 import type { RestaurantFormValues } from "./restaurantFormValues";
 
-const TYPING_PAUSE_MS = 300;
+const DEBOUNCE_MS = 300;
 const MIN_QUERY_LENGTH = 3;
 const MAX_SUGGESTION_COUNT = 4;
 
@@ -29,7 +29,7 @@ export interface AddressEditor extends AddressValues {
   openPicker: () => void;
   closePicker: () => void;
   /** `nearestAddress` fills an empty address. */
-  placePin: (coordinates: Coordinates, nearestAddress?: string | null) => void;
+  confirmPin: (coordinates: Coordinates, nearestAddress?: string | null) => void;
 }
 
 /** Keeps the address and the pin in agreement: a new address needs a matched street or a pin that the owner sets. */
@@ -45,7 +45,7 @@ export function useAddressEditor(
   const [locality, setLocality] = useState<GeocodeResult | null>(null);
 
   // Until the first pause in typing, the debounced query is still empty and would list the main cities.
-  const [debouncedAddress] = useDebounce(address, TYPING_PAUSE_MS);
+  const [debouncedAddress] = useDebounce(address, DEBOUNCE_MS);
   const isSearching = isTyping && [address, debouncedAddress].every((text) => text.trim().length >= MIN_QUERY_LENGTH);
   const search = useGeocodeQuery(address, { enabled: isSearching });
   const suggestions = isSearching ? (search.data?.slice(0, MAX_SUGGESTION_COUNT) ?? []) : [];
@@ -94,7 +94,7 @@ export function useAddressEditor(
 
     closePicker: () => setIsPickerOpen(false),
 
-    placePin(pin, nearestAddress) {
+    confirmPin(pin, nearestAddress) {
       finishSearch({ address: hasText(address) ? address : (nearestAddress ?? ""), coordinates: pin }, isPickerOpen);
     },
   };
