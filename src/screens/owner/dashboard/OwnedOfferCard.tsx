@@ -17,7 +17,7 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { OfferBadges } from "./OfferBadges";
 import type { OfferActions } from "./useOfferActions";
 import { OfferPriceCaption } from "../offer/OfferPriceCaption";
-import { getOfferState } from "../offer/offerStates";
+import { isEnded } from "../offer/offerStates";
 
 interface OwnedOfferCardProps {
   offer: OwnedOffer;
@@ -32,7 +32,7 @@ export function OwnedOfferCard({ offer, restaurant, actions, onShowActions }: Ow
   const { localizeText } = useFormatters();
   const isOnline = useIsOnline();
   const title = localizeText(offer.title);
-  const hasEnded = getOfferState(offer) === "ended";
+  const hasEnded = isEnded(offer);
 
   function buildLabels(action: string): { label: string; "aria-label": string } {
     return { label: action, "aria-label": t("dashboard.offer.actionLabel", { action, title }) };

@@ -2,7 +2,7 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
 import { apiMock, listRequestBodies } from "@/testing/apiMock";
-import { addMinutesToNow, buildOffer, buildRestaurant, buildUser } from "@/testing/factories";
+import { addMinutesToNow, buildErrorResponse, buildOffer, buildRestaurant, buildUser } from "@/testing/factories";
 import { pressControl } from "@/testing/interactions";
 import { mockOwnerReads } from "@/testing/ownerApiMock";
 import { renderApp, setOnline } from "@/testing/renderApp";
@@ -127,6 +127,16 @@ describe("recording a sale", () => {
     await waitFor(() => expect(listRequestBodies("post", SALES_URL)).toEqual([firstBody, firstBody]));
   });
 
+  it("offers no retry for an offer that has ended", async () => {
+    apiMock.onPost(SALES_URL).reply(409, buildErrorResponse("invalid_state"));
+    await renderDashboard({ offers: [buildOffer({ id: "offer-1", quantity: 4 })] });
+
+    await pressControl(/^Sold one/);
+
+    await screen.findByText(/^This has changed in the meantime/);
+    expect(screen.queryByRole("button", { name: "Retry" })).not.toBeOnTheScreen();
+  });
+
   it("records nothing when the owner cancels the sale of the last unit", async () => {
     await renderDashboard({ offers: [buildOffer({ id: "offer-1", quantity: 1 })] });
     await pressControl(/^Sold one/);
@@ -160,6 +170,22 @@ describe("duplicating an offer", () => {
     await pressControl(/^Post again/);
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["active", 1],
+    ["withdrawn", 2],
+  ])("when pressed again while the first copy is %s, results in %i copies", async (status, expectedCount) => {
+    const statuses = ["scheduled", status, "active"];
+    apiMock.onPost(DUPLICATE_URL).reply(() => [201, buildOffer({ status: statuses.shift() })]);
+    await renderDashboard({ offers }, { offerState: "ended" });
+    await pressControl(/^Post again/);
+    await screen.findByText(/^Scheduled: /);
+
+    await userEvent.press(await screen.findByRole("button", { name: /^Post again/, busy: false }));
+
+    await screen.findByText(/^Your offer is live/);
+    expect(new Set(listRequestBodies("post", DUPLICATE_URL).map(({ id }) => id)).size).toBe(expectedCount);
   });
 
   it("keeps the id of the copy when pressed again after a timeout", async () => {

@@ -51,7 +51,13 @@ function QuickAction({ illustration, label, onPress }: QuickActionProps): ReactN
   return (
     <Touchable onPress={onPress} style={styles.action}>
       <Illustration name={illustration} size={34} />
-      <Text variant="captionStrong" align="center" numberOfLines={label.includes(" ") ? 2 : 1} adjustsFontSizeToFit>
+      <Text
+        variant="captionStrong"
+        align="center"
+        numberOfLines={label.includes(" ") ? 2 : 1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.75}
+      >
         {label}
       </Text>
     </Touchable>

@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ApiError } from "@/api/errors";
 import { deleteOffer, duplicateOffer, type OwnedOffer, withdrawOffer } from "@/api/ownedOffers";
 import type { OwnedRestaurant } from "@/api/ownedRestaurants";
 import { useOfferMutation, useRecordSaleMutation } from "@/hooks/ownedOffers";
@@ -12,6 +13,7 @@ import { getErrorMessage } from "@/i18n/errorMessages";
 import { requestConfirmation } from "@/stores/confirmationStore";
 import { showToast } from "@/stores/toastStore";
 
+import { isEnded } from "../offer/offerStates";
 import { useShowPublishedToast } from "../offer/useShowPublishedToast";
 
 type ActionName = "editOffer" | "editCopy" | "recordSale" | "withdrawOffer" | "deleteDraft" | "duplicateOffer";
@@ -20,12 +22,17 @@ export interface OfferActions extends Record<ActionName, (offer: OwnedOffer) => 
   duplicatingOfferId: string | null;
 }
 
+/** A request that got a 4xx would get it again. */
+function isRetryable(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === null || error.status >= 500);
+}
+
 async function sendWithRetryToast(sendRequest: () => Promise<void>): Promise<void> {
   try {
     await sendRequest();
   } catch (error) {
     const action = { label: i18n.t("common.retry"), onPress: () => void sendWithRetryToast(sendRequest) };
-    showToast({ tone: "error", message: getErrorMessage(error), action });
+    showToast({ tone: "error", message: getErrorMessage(error), action: isRetryable(error) ? action : undefined });
   }
 }
 
@@ -38,7 +45,7 @@ export function useOfferActions(restaurant: OwnedRestaurant): OfferActions {
   const withdrawMutation = useOfferMutation(withdrawOffer);
   const deleteMutation = useOfferMutation(deleteOffer);
   const duplicateMutation = useOfferMutation(duplicateOffer);
-  // An entry is kept until its copy is confirmed, so that pressing the button again after a timeout is a retry.
+  // An entry is kept until its copy has ended, so that neither a double tap nor a retry publishes a second copy.
   const [copyIdsByOfferId] = useState(() => new Map<string, string>());
 
   function confirmAction(action: "lastSale" | "withdraw" | "deleteDraft", offer: OwnedOffer): Promise<boolean> {
@@ -48,6 +55,17 @@ export function useOfferActions(restaurant: OwnedRestaurant): OfferActions {
       confirmLabel: t(`dashboard.${action}.confirm`),
       isDestructive: action !== "lastSale",
     });
+  }
+
+  async function publishCopy(offerId: string): Promise<OwnedOffer> {
+    const previousId = copyIdsByOfferId.get(offerId);
+    if (previousId) {
+      const previousCopy = await duplicateMutation.mutateAsync({ offerId, id: previousId });
+      if (!isEnded(previousCopy)) return previousCopy;
+    }
+    const id = randomUUID();
+    copyIdsByOfferId.set(offerId, id);
+    return duplicateMutation.mutateAsync({ offerId, id });
   }
 
   return {
@@ -82,13 +100,6 @@ export function useOfferActions(restaurant: OwnedRestaurant): OfferActions {
       });
     },
 
-    async duplicateOffer(offer) {
-      const id = copyIdsByOfferId.get(offer.id) ?? randomUUID();
-      copyIdsByOfferId.set(offer.id, id);
-      await sendWithRetryToast(async () => {
-        showPublishedToast(await duplicateMutation.mutateAsync({ offerId: offer.id, id }));
-        copyIdsByOfferId.delete(offer.id);
-      });
-    },
+    duplicateOffer: (offer) => sendWithRetryToast(async () => showPublishedToast(await publishCopy(offer.id))),
   };
 }
