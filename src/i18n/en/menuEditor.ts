@@ -27,6 +27,8 @@ export const menuEditor = {
     sections: "Sections",
     moveUp: "Move up: {{name}}",
     moveDown: "Move down: {{name}}",
+    moveToTop: "Move to top",
+    moveToBottom: "Move to bottom",
     moved: "{{name}}: {{position}} of {{total}}",
     save: "Save order",
     saved: "Order saved",

@@ -32,6 +32,8 @@ export const menuEditor: typeof en = {
     sections: "Seksionet",
     moveUp: "Lëviz lart: {{name}}",
     moveDown: "Lëviz poshtë: {{name}}",
+    moveToTop: "Çoje në krye",
+    moveToBottom: "Çoje në fund",
     moved: "{{name}}: {{position}} nga {{total}}",
     save: "Ruaj renditjen",
     saved: "Renditja u ruajt",

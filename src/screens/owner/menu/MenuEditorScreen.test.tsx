@@ -7,6 +7,7 @@ import { mockOwnerReads } from "@/testing/ownerApiMock";
 import { renderApp, setOnline } from "@/testing/renderApp";
 
 const TRANSLATE_URL = "/restaurants/restaurant-1/menu/translate";
+const ORDER_URL = "/menu-sections/section-1/item-order";
 const PUBLISHED_ITEM = buildMenuItem();
 const COMPLETE_DRAFT = buildMenuItem({ name: { sq: "Fshatare", en: "Country" }, status: "draft" });
 const INCOMPLETE_DRAFT = buildMenuItem({
@@ -73,8 +74,7 @@ it("shows why a translation failed and offers it again", async () => {
 });
 
 it("saves the order after several moves in one request", async () => {
-  const orderUrl = "/menu-sections/section-1/item-order";
-  apiMock.onPut(orderUrl).reply(200, { sections: [] });
+  apiMock.onPut(ORDER_URL).reply(200, { sections: [] });
   await renderMenuEditor();
   await pressControl("Reorder");
   await pressControl("Move down: Margarita");
@@ -83,9 +83,25 @@ it("saves the order after several moves in one request", async () => {
   await pressControl("Save order");
 
   await screen.findByText("Order saved");
-  expect(listRequestBodies("put", orderUrl)).toEqual([
+  expect(listRequestBodies("put", ORDER_URL)).toEqual([
     { ids: [COMPLETE_DRAFT.id, INCOMPLETE_DRAFT.id, PUBLISHED_ITEM.id] },
   ]);
+});
+
+it.each([
+  ["Katër djathëra", "Move to top", [INCOMPLETE_DRAFT.id, PUBLISHED_ITEM.id, COMPLETE_DRAFT.id]],
+  ["Margarita", "Move to bottom", [COMPLETE_DRAFT.id, INCOMPLETE_DRAFT.id, PUBLISHED_ITEM.id]],
+])("moves %s across its section with %j", async (name, action, ids) => {
+  apiMock.onPut(ORDER_URL).reply(200, { sections: [] });
+  await renderMenuEditor();
+  await pressControl("Reorder");
+  await pressControl(`More actions: ${name}`);
+  await pressControl(action);
+
+  await pressControl("Save order");
+
+  await screen.findByText("Order saved");
+  expect(listRequestBodies("put", ORDER_URL)).toEqual([{ ids }]);
 });
 
 it("asks before discarding a changed order", async () => {

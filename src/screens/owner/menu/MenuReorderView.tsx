@@ -1,12 +1,13 @@
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
-import type { OwnedMenu, OwnedMenuItem } from "@/api/ownedMenu";
+import type { OwnedMenu, OwnedMenuSection } from "@/api/ownedMenu";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenFooter } from "@/components/layout/ScreenFooter";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { ActionSheet, type SheetAction } from "@/components/ui/ActionSheet";
 import { Button } from "@/components/ui/Button";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
@@ -17,19 +18,37 @@ import { confirmDiscard } from "@/hooks/useDiscardGuard";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { showErrorToast, showToast } from "@/stores/toastStore";
 
-import { findOrderChanges, moveRow } from "./menuOrder";
-import { buildMenuRows, formatSectionName, type MenuRow } from "./menuRows";
-import { ReorderRow } from "./ReorderRow";
+import { applyOrder, findOrderChanges, type MenuOrder, moveRow } from "./menuOrder";
+import { formatSectionName } from "./menuRows";
+import { type MovableRow, ReorderRow } from "./ReorderRow";
+
+/** Lists the sections, or the items under the headings of their sections. */
+function buildMovableRows(sections: OwnedMenuSection[], movableKind: MovableRow["kind"]): MovableRow[] {
+  return sections.flatMap(({ id, name, items }, index) => {
+    const sectionRow: MovableRow = { kind: "section", id, name: formatSectionName(name), siblings: sections, index };
+    if (movableKind === "section") return [sectionRow];
+    const itemRows = items.map((item, itemIndex): MovableRow => ({
+      kind: "menuItem",
+      id: item.id,
+      name: item.name.sq || item.name.en,
+      siblings: items,
+      index: itemIndex,
+    }));
+    return itemRows.length > 0 ? [sectionRow, ...itemRows] : [];
+  });
+}
 
 export function MenuReorderView({ menu, onClose }: { menu: OwnedMenu; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const reorderMutation = useReorderMenuMutation(menu.restaurantId);
-  const [sections, setSections] = useState(menu.sections);
-  const [rowKind, setRowKind] = useState<MenuRow["kind"]>("menuItem");
-  const [movedRowKey, setMovedRowKey] = useState<string | null>(null);
+  const [order, setOrder] = useState<MenuOrder>({});
+  const canMoveItems = menu.sections.some(({ items }) => items.length > 1);
+  const [movableKind, setMovableKind] = useState<MovableRow["kind"]>(canMoveItems ? "menuItem" : "section");
+  const [movedRowId, setMovedRowId] = useState<string | null>(null);
+  const [actionSheet, setActionSheet] = useState<{ row: MovableRow; isOpen: boolean } | null>(null);
+  const sections = applyOrder(menu.sections, order);
   const changes = findOrderChanges(menu.sections, sections);
-  const rows = buildMenuRows(sections).filter((row) => rowKind === "menuItem" || row.kind === "section");
 
   async function requestClose(): Promise<void> {
     if (!changes || (await confirmDiscard())) onClose();
@@ -42,42 +61,40 @@ export function MenuReorderView({ menu, onClose }: { menu: OwnedMenu; onClose: (
     onClose();
   }
 
-  function moveSection(sectionId: string, fromIndex: number, toIndex: number): void {
-    setSections(moveRow(sections, fromIndex, toIndex));
-    setMovedRowKey(sectionId);
-  }
-
-  function moveMenuItem({ id, sectionId }: OwnedMenuItem, fromIndex: number, toIndex: number): void {
-    setSections(
-      sections.map((section) =>
-        section.id === sectionId ? { ...section, items: moveRow(section.items, fromIndex, toIndex) } : section,
-      ),
+  function moveToIndex({ id, name, siblings, index }: MovableRow, toIndex: number): void {
+    setOrder({ ...order, ...moveRow(siblings, index, toIndex) });
+    setMovedRowId(id);
+    AccessibilityInfo.announceForAccessibility(
+      t("menuEditor.reorder.moved", { name, position: toIndex + 1, total: siblings.length }),
     );
-    setMovedRowKey(id);
   }
 
-  function renderRow({ item: row, index }: { item: MenuRow; index: number }): ReactElement {
-    const isHighlighted = row.key === movedRowKey;
-    if (row.kind === "menuItem") {
-      return (
-        <ReorderRow
-          name={row.menuItem.name.sq || row.menuItem.name.en}
-          index={row.index}
-          rowCount={row.rowCount}
-          isHighlighted={isHighlighted}
-          onMove={(toIndex) => moveMenuItem(row.menuItem, row.index, toIndex)}
-        />
-      );
-    }
-    const name = formatSectionName(row.section.name);
-    if (rowKind === "menuItem") return <SectionHeader title={name} />;
+  function listMoveActions(row: MovableRow): SheetAction[] {
+    const lastIndex = row.siblings.length - 1;
+    return [
+      {
+        label: t("menuEditor.reorder.moveToTop"),
+        icon: "arrow-up",
+        disabled: row.index === 0,
+        onPress: () => moveToIndex(row, 0),
+      },
+      {
+        label: t("menuEditor.reorder.moveToBottom"),
+        icon: "arrow-down",
+        disabled: row.index === lastIndex,
+        onPress: () => moveToIndex(row, lastIndex),
+      },
+    ];
+  }
+
+  function renderRow({ item: row }: { item: MovableRow }): ReactElement {
+    if (row.kind !== movableKind) return <SectionHeader title={row.name} />;
     return (
       <ReorderRow
-        name={name}
-        index={index}
-        rowCount={sections.length}
-        isHighlighted={isHighlighted}
-        onMove={(toIndex) => moveSection(row.key, index, toIndex)}
+        row={row}
+        isHighlighted={row.id === movedRowId}
+        onMove={(toIndex) => moveToIndex(row, toIndex)}
+        onShowActions={() => setActionSheet({ row, isOpen: true })}
       />
     );
   }
@@ -85,7 +102,7 @@ export function MenuReorderView({ menu, onClose }: { menu: OwnedMenu; onClose: (
   return (
     <Screen isGrouped>
       <ScreenHeader title={t("menuEditor.reorder.title")} dismissal="close" onDismiss={requestClose} isGrouped />
-      {sections.length > 1 && (
+      {sections.length > 1 && canMoveItems && (
         <View style={styles.segments}>
           <SegmentedControl
             label={t("menuEditor.reorder.title")}
@@ -93,16 +110,16 @@ export function MenuReorderView({ menu, onClose }: { menu: OwnedMenu; onClose: (
               { value: "menuItem", label: t("menuEditor.reorder.items") },
               { value: "section", label: t("menuEditor.reorder.sections") },
             ]}
-            value={rowKind}
-            onChange={setRowKind}
+            value={movableKind}
+            onChange={setMovableKind}
           />
         </View>
       )}
       <FlashList
-        key={rowKind}
-        data={rows}
+        key={movableKind}
+        data={buildMovableRows(sections, movableKind)}
         renderItem={renderRow}
-        keyExtractor={(row) => row.key}
+        keyExtractor={(row) => row.id}
         getItemType={(row) => row.kind}
         // The default would scroll the list after a moved top row.
         maintainVisibleContentPosition={{ disabled: true }}
@@ -117,6 +134,14 @@ export function MenuReorderView({ menu, onClose }: { menu: OwnedMenu; onClose: (
           onPress={() => void saveOrder().catch(showErrorToast)}
         />
       </ScreenFooter>
+      {actionSheet && (
+        <ActionSheet
+          isOpen={actionSheet.isOpen}
+          onClose={() => setActionSheet({ ...actionSheet, isOpen: false })}
+          title={actionSheet.row.name}
+          actions={listMoveActions(actionSheet.row)}
+        />
+      )}
     </Screen>
   );
 }

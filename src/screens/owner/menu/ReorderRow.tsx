@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
@@ -8,28 +8,30 @@ import { spacing } from "@/constants/layout";
 
 import { CardRow } from "./CardRow";
 
-interface ReorderRowProps {
+export interface MovableRow {
+  kind: "section" | "menuItem";
+  id: string;
   name: string;
+  /** The list that holds the row at `index`. */
+  siblings: { id: string }[];
   index: number;
-  rowCount: number;
-  /** Marks the row that moved last, so that the eye can follow it. */
-  isHighlighted: boolean;
-  onMove: (toIndex: number) => void;
 }
 
-export function ReorderRow({ name, index, rowCount, isHighlighted, onMove }: ReorderRowProps): ReactNode {
+interface ReorderRowProps {
+  row: MovableRow;
+  /** Marks the row that moved last. */
+  isHighlighted: boolean;
+  onMove: (toIndex: number) => void;
+  onShowActions: () => void;
+}
+
+export function ReorderRow({ row, isHighlighted, onMove, onShowActions }: ReorderRowProps): ReactNode {
   const { t } = useTranslation();
+  const { name, siblings, index } = row;
   const variant = isHighlighted ? "primary" : "field";
 
-  function moveTo(toIndex: number): void {
-    onMove(toIndex);
-    AccessibilityInfo.announceForAccessibility(
-      t("menuEditor.reorder.moved", { name, position: toIndex + 1, total: rowCount }),
-    );
-  }
-
   return (
-    <CardRow index={index} rowCount={rowCount}>
+    <CardRow index={index} rowCount={siblings.length}>
       <View style={styles.row}>
         <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
           {name}
@@ -39,14 +41,23 @@ export function ReorderRow({ name, index, rowCount, isHighlighted, onMove }: Reo
           label={t("menuEditor.reorder.moveUp", { name })}
           variant={variant}
           disabled={index === 0}
-          onPress={() => moveTo(index - 1)}
+          onPress={() => onMove(index - 1)}
         />
         <IconButton
           icon="arrow-down"
           label={t("menuEditor.reorder.moveDown", { name })}
           variant={variant}
-          disabled={index === rowCount - 1}
-          onPress={() => moveTo(index + 1)}
+          disabled={index === siblings.length - 1}
+          onPress={() => onMove(index + 1)}
+        />
+        <IconButton
+          icon="ellipsis-vertical"
+          label={`${t("common.moreActions")}: ${name}`}
+          variant="plain"
+          color="textMuted"
+          disabled={siblings.length === 1}
+          style={styles.moreActions}
+          onPress={onShowActions}
         />
       </View>
     </CardRow>
@@ -54,6 +65,13 @@ export function ReorderRow({ name, index, rowCount, isHighlighted, onMove }: Reo
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, paddingVertical: spacing.sm },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    marginRight: -spacing.md,
+    paddingVertical: spacing.sm,
+  },
   name: { flex: 1 },
+  moreActions: { marginLeft: -spacing.sm },
 });

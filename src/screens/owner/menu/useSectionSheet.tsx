@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from "react";
 
 import type { OwnedMenuSection } from "@/api/ownedMenu";
-import { hideToast } from "@/stores/toastStore";
 
 import { SectionSheet } from "./SectionSheet";
 
@@ -22,8 +21,6 @@ export function useSectionSheet(restaurantId: string, onSaved?: (sectionId: stri
   const [state, setState] = useState<SheetState>({ status: "dismissed", formKey: 0 });
 
   function openSectionSheet(section?: OwnedMenuSection): void {
-    // The toast of a saved item would cover the sheet's Save button.
-    hideToast();
     setState((current) => {
       const isResumed = current.status === "dismissed" && current.section === section;
       return { section, status: "open", formKey: isResumed ? current.formKey : current.formKey + 1 };
