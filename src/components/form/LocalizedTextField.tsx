@@ -16,7 +16,7 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { getErrorMessage, getFieldErrorMessage } from "@/i18n/errorMessages";
 import { findMissingLanguage, getOtherLanguage, hasText, LANGUAGES } from "@/utils/localizedText";
 
-import { useFieldContext, useFormStatus } from "./formContexts";
+import { useFieldContext, useFieldErrors } from "./formContexts";
 
 const NEXT_INPUT_PROPS: TextFieldProps = {
   returnKeyType: "next",
@@ -35,7 +35,7 @@ interface LocalizedTextFieldProps extends Pick<TextFieldProps, "multiline" | "is
 export function LocalizedTextField({ label, multiline, isInSheet, onTextChange }: LocalizedTextFieldProps): ReactNode {
   const { t } = useTranslation();
   const field = useFieldContext<LocalizedText>();
-  const errors = useFormStatus().errors.filter((error) => error.field.startsWith(`${field.name}.`));
+  const errors = useFieldErrors(field.name);
   const isOnline = useIsOnline();
   const requestAiConsent = useRequestAiConsent();
   const translation = useTranslateTextMutation();

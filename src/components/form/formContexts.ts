@@ -2,6 +2,7 @@ import { createFormHookContexts } from "@tanstack/react-form";
 import { createContext, use } from "react";
 
 import { getFieldErrorMessage } from "@/i18n/errorMessages";
+import type { FieldError } from "@/validation/listFieldErrors";
 
 import type { FormStatus } from "./useFormSubmission";
 
@@ -15,8 +16,12 @@ export function useFormStatus(): FormStatus {
   return status;
 }
 
-/** Returns the message of the client or server error on `fieldName`. */
+/** Returns the client and server errors on `fieldName` and on its subfields, such as `<fieldName>.sq`. */
+export function useFieldErrors(fieldName: string): FieldError[] {
+  return useFormStatus().errors.filter(({ field }) => field === fieldName || field.startsWith(`${fieldName}.`));
+}
+
 export function useFieldErrorMessage(fieldName: string): string | undefined {
-  const error = useFormStatus().errors.find(({ field }) => field === fieldName);
+  const [error] = useFieldErrors(fieldName);
   return error && getFieldErrorMessage(error.code);
 }

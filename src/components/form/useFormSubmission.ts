@@ -1,5 +1,5 @@
 import { type AnyFormApi, evaluate as isDeepEqual, useSelector } from "@tanstack/react-form";
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
 import { Keyboard } from "react-native";
 
 import { ApiError } from "@/api/errors";
@@ -19,7 +19,7 @@ export interface FormSubmission<Values> extends FormStatus {
   values: Values;
   hasChanges: boolean;
   pendingAction: SubmitAction | null;
-  /** Validates, waits for the photo upload and calls `save`. Shows what `save` throws on its fields or in a toast. */
+  /** Validates, waits for the photo upload and calls `save`. Shows what `save` throws in a toast and on its fields. */
   submit: (action: SubmitAction, save: (values: Values) => Promise<void>) => void;
 }
 
@@ -38,26 +38,23 @@ export function useFormSubmission<Values extends object>(
   const [failedSubmitCount, setFailedSubmitCount] = useState(0);
   const [rejection, setRejection] = useState<{ values: Values; errors: FieldError[] }>({ values, errors: [] });
   const [upload, trackUpload] = useState<Promise<boolean> | null>(null);
-  const isMountedRef = useRef(false);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => void (isMountedRef.current = false);
-  }, []);
 
   async function validateAndSave(action: SubmitAction, save: (values: Values) => Promise<void>): Promise<boolean> {
     const isValid = (): boolean => listErrors(form.store.state.values, action).length === 0;
     if (!isValid()) return false;
-    // The user can edit or discard the form while the upload finishes.
-    if (upload && !((await upload) && isMountedRef.current && isValid())) return false;
+    if (upload) {
+      const isUploaded = await upload;
+      // The user can edit the form while the upload finishes.
+      if (!isUploaded || !isValid()) return false;
+    }
     const submittedValues: Values = form.store.state.values;
     try {
       await save(submittedValues);
       return true;
     } catch (error) {
-      const errors = error instanceof ApiError ? error.fieldErrors : [];
-      setRejection({ values: submittedValues, errors });
-      if (!errors.some((fieldError) => getRootFieldName(fieldError) in submittedValues)) showErrorToast(error);
+      setRejection({ values: submittedValues, errors: error instanceof ApiError ? error.fieldErrors : [] });
+      // Also for field errors, because the server can name a field that has no input.
+      showErrorToast(error);
       return false;
     }
   }

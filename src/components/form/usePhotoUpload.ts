@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import { uploadMedia } from "@/api/media";
 import type { PickedPhoto } from "@/hooks/usePhotoPicker";
@@ -27,6 +27,15 @@ export function usePhotoUpload(onUploaded: (key: string) => void): PhotoUpload {
   const { trackUpload } = useFormStatus();
   const [state, setState] = useState(IDLE_STATE);
   const latestAttemptRef = useRef(0);
+
+  // An upload that outlives its field must neither set the photo nor let a waiting submit continue.
+  useEffect(
+    () => () => {
+      latestAttemptRef.current += 1;
+      trackUpload(null);
+    },
+    [trackUpload],
+  );
 
   async function uploadPhoto(pendingPhoto: Promise<PickedPhoto | null>): Promise<boolean> {
     const attempt = ++latestAttemptRef.current;

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useEffect, useRef } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { AccessibilityInfo, Platform, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { spacing } from "@/constants/layout";
 
@@ -27,6 +27,11 @@ export function Field({ label, error, hint, style, children }: FieldProps & { ch
     invalidFields?.add(view);
     return () => void invalidFields?.delete(view);
   }, [error, invalidFields]);
+
+  useEffect(() => {
+    // iOS ignores `aria-live`.
+    if (error && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
 
   return (
     <View ref={viewRef} collapsable={false} style={[styles.field, style]}>
