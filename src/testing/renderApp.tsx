@@ -1,5 +1,6 @@
 import { onlineManager } from "@tanstack/react-query";
 import { act, render, screen, waitFor } from "@testing-library/react-native";
+import { Animated } from "react-native";
 
 import { App } from "@/App";
 import { TIRANA } from "@/constants/geography";
@@ -35,6 +36,8 @@ export async function renderApp({ user = null, route = null, isOnboarded = true,
   };
   if (user) mockUserRoutes(user);
   if (isOnboarded) setDeviceOrigin(TIRANA.coordinates);
+  // The tab navigator sets state outside `act` 32 ms after its transition ends, so the transition never runs.
+  jest.spyOn(Animated, "parallel").mockReturnValue({ start: jest.fn() });
 
   render(<App services={services} />);
   // Startup and the first screen load their modules synchronously, which must not count against a query's timeout.
