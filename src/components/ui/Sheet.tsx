@@ -1,19 +1,14 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from "@gorhom/bottom-sheet";
-import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
-import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
+import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { type PropsWithChildren, type ReactNode, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { radii, SCREEN_MARGIN, shadows, spacing } from "@/constants/layout";
-import { createStylesHook } from "@/contexts/ThemeContext";
+import { ScreenFooter } from "@/components/layout/ScreenFooter";
+import { SCREEN_MARGIN, spacing } from "@/constants/layout";
 
+import { SheetBackdrop, SheetBackground, SheetHandle } from "./SheetParts";
 import { Text } from "./Text";
+import { useSheetPresentation } from "./useSheetPresentation";
 
 export interface SheetProps {
   isOpen: boolean;
@@ -26,6 +21,8 @@ export interface SheetProps {
   isContentDraggable?: boolean;
   /** Shown beside the title. */
   action?: ReactNode;
+  /** Buttons that stay in view while the content scrolls. */
+  footer?: ReactNode;
   /** Rendered in a portal at the root, so outside the screen's own contexts. */
   children: ReactNode;
 }
@@ -38,38 +35,14 @@ export function Sheet({
   isTitleHidden,
   isContentDraggable = true,
   action,
+  footer,
   children,
 }: SheetProps): ReactNode {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
-  const requestClose = useEffectEvent(onClose);
-
-  useEffect(() => {
-    if (!isOpen) return;
-    const modal = modalRef.current;
-    Keyboard.dismiss();
-    modal?.present();
-    isPresentedRef.current = true;
-    const backSubscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      requestClose();
-      return true;
-    });
-    return () => {
-      backSubscription.remove();
-      // Dismissing a modal that the user already dismissed stops it from opening again.
-      if (isPresentedRef.current) modal?.dismiss();
-      isPresentedRef.current = false;
-    };
-  }, [isOpen]);
-
-  function handleDismiss(): void {
-    if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
-  }
+  const { modalRef, handleDismiss } = useSheetPresentation(isOpen, onClose);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = (footer ? footerHeight : insets.bottom) + spacing.md;
 
   return (
     <BottomSheetModal
@@ -82,75 +55,51 @@ export function Sheet({
       topInset={insets.top}
       maxDynamicContentSize={height - insets.top - spacing.xl}
       keyboardBlurBehavior="restore"
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
-        >
-          {!isTitleHidden && (
-            <View style={styles.header}>
-              <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
-                {title}
-              </Text>
-              {action}
-            </View>
-          )}
-          {children}
-        </View>
-      </BottomSheetScrollView>
+      <View role="dialog" aria-label={title} onAccessibilityEscape={onClose} style={styles.dialog}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={[styles.content, { paddingBottom }]}>
+            {!isTitleHidden && (
+              <View style={styles.header}>
+                <Text role="heading" variant="title" numberOfLines={3} style={styles.title}>
+                  {title}
+                </Text>
+                {action}
+              </View>
+            )}
+            {children}
+          </View>
+        </BottomSheetScrollView>
+        {footer ? (
+          <View style={styles.footer} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+            <ScreenFooter>{footer}</ScreenFooter>
+          </View>
+        ) : null}
+      </View>
     </BottomSheetModal>
   );
 }
 
-// The library's own backdrop, background and handle carry English accessibility labels.
-function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
-  const { t } = useTranslation();
+/** VoiceOver skips only the siblings of a modal view, and this view is the navigator's sibling. */
+function SheetContainer({ children }: PropsWithChildren): ReactNode {
   return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel={t("common.close")}
-      accessibilityHint={t("common.close")}
-    />
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
   );
 }
 
-export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
-  const styles = useStyles();
-  return <View style={[style, styles.background]} />;
-}
-
-export function SheetHandle(): ReactNode {
-  const styles = useStyles();
-  return <View style={styles.handle} />;
-}
-
-const useStyles = createStylesHook((colors) => ({
-  background: {
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
-    pointerEvents: "none",
-  },
-  handle: {
-    width: 40,
-    height: 4,
-    alignSelf: "center",
-    marginVertical: 10,
-    borderRadius: radii.full,
-    backgroundColor: colors.control,
-  },
+const styles = StyleSheet.create({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
+  dialog: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN },
   header: { minHeight: 36, flexDirection: "row", alignItems: "center", gap: spacing.md },
   title: { flex: 1 },
-}));
+  // Overlays the content's padding, because the library sizes the sheet from the scroll view's content alone.
+  footer: { position: "absolute", left: 0, right: 0, bottom: 0 },
+});

@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactNode, useEffect, useEffectEvent } from "react";
-import { BackHandler, StyleSheet, View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import Animated, { FadeOutDown, useAnimatedStyle, useSharedValue } from "react-native-reanimated";
 
-import { SheetBackground, SheetHandle } from "@/components/ui/Sheet";
+import { SheetBackground, SheetHandle } from "@/components/ui/SheetParts";
 import { heights, SCREEN_MARGIN, spacing } from "@/constants/layout";
+import { useAndroidBack } from "@/hooks/useAndroidBack";
 
 const MAX_HEIGHT = 360;
 // A drag counts as vertical or horizontal after this distance, which leaves horizontal ones to the coupons.
@@ -21,19 +22,9 @@ interface MapSheetProps {
 
 /** A sheet without a backdrop, so that the map stays usable. It is open while it is mounted. */
 export function MapSheet({ accessory, onClose, children }: MapSheetProps): ReactNode {
-  const isFocused = useIsFocused();
   const sheetTop = useSharedValue(0);
   const accessoryPosition = useAnimatedStyle(() => ({ transform: [{ translateY: sheetTop.get() }] }));
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-
-  useEffect(() => {
-    if (!isFocused) return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
-    return () => subscription.remove();
-  }, [isFocused]);
+  useAndroidBack(useIsFocused(), onClose);
 
   return (
     <Animated.View pointerEvents="box-none" exiting={EXIT_ANIMATION} style={StyleSheet.absoluteFill}>

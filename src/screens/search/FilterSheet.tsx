@@ -44,6 +44,7 @@ export function FilterSheet({ isOpen, onClose, onShowResults }: FilterSheetProps
       onClose={onClose}
       title={t("search.filters.title")}
       action={<TextLink label={t("search.filters.reset")} onPress={resetSearchFiltersAndRadius} />}
+      footer={<Button label={t("search.filters.apply")} isExpanded onPress={onShowResults} />}
     >
       <ChoiceSection
         title={t("search.filters.distance")}
@@ -93,7 +94,6 @@ export function FilterSheet({ isOpen, onClose, onShowResults }: FilterSheetProps
           onChange={(isOn) => updateSearchFilters({ openNow: isOn || undefined })}
         />
       </View>
-      <Button label={t("search.filters.apply")} onPress={onShowResults} />
     </Sheet>
   );
 }
