@@ -177,11 +177,11 @@ describe("markers", () => {
     expect(getMarker().props).toMatchObject({ coordinate: { latitude: 41.32, longitude: 19.81 }, ...expected });
   });
 
-  it("redraws a marker when its image displays, instead of tracking view changes", () => {
+  it.each(["load", "layout"])("redraws a marker on its content's %s event, instead of tracking it", (eventName) => {
     renderMap({ markers: [buildMarker()] });
     const redraw = jest.spyOn(getMarker().instance, "redraw").mockImplementation();
 
-    fireEvent(screen.getByTestId("marker-image"), "load");
+    fireEvent(screen.getByTestId("marker-image"), eventName);
 
     expect(redraw).toHaveBeenCalledTimes(1);
     expect(getMarker().props.tracksViewChanges).toBe(false);

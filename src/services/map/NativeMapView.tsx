@@ -118,6 +118,12 @@ function NativeMarker({ marker }: { marker: MapMarker }): ReactNode {
   const { coordinates, label, width, height, anchor, zIndex, renderContent, onPress } = marker;
   const markerRef = useRef<MarkerHandle>(null);
   const isBottomAnchored = anchor === "bottom";
+
+  // Android draws its bitmap in the middle of the mount, which can be before the content is complete.
+  function redrawMarker(): void {
+    markerRef.current?.redraw();
+  }
+
   return (
     <Marker
       ref={markerRef}
@@ -137,8 +143,9 @@ function NativeMarker({ marker }: { marker: MapMarker }): ReactNode {
         role={onPress ? "button" : "img"}
         aria-label={label}
         style={{ width, height }}
+        onLayout={redrawMarker}
       >
-        <MarkerContent renderContent={renderContent} onImageDisplay={() => markerRef.current?.redraw()} />
+        <MarkerContent renderContent={renderContent} onImageDisplay={redrawMarker} />
       </View>
     </Marker>
   );
