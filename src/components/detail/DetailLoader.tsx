@@ -10,8 +10,8 @@ import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryFallback } from "@/components/ui/QueryFallback";
-import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
-import { radii, SCREEN_MARGIN, spacing } from "@/constants/layout";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { SCREEN_MARGIN, spacing } from "@/constants/layout";
 
 import { DetailHero } from "./DetailHero";
 
@@ -19,11 +19,19 @@ interface DetailLoaderProps<Data> {
   resource: "offer" | "restaurant";
   query: UseQueryResult<Data>;
   heroHeight: number;
+  /** The skeleton blocks under the hero. */
+  skeleton: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders `children` while the resource is available, and its other states otherwise. Key it by the resource's id. */
-export function DetailLoader<Data>({ resource, query, heroHeight, children }: DetailLoaderProps<Data>): ReactNode {
+export function DetailLoader<Data>({
+  resource,
+  query,
+  heroHeight,
+  skeleton,
+  children,
+}: DetailLoaderProps<Data>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isUnavailable = useIsUnavailable(query);
@@ -46,7 +54,15 @@ export function DetailLoader<Data>({ resource, query, heroHeight, children }: De
           />
         </EmptyState>
       ) : (
-        <QueryFallback query={query} skeleton={<DetailSkeleton heroHeight={heroHeight} />} />
+        <QueryFallback
+          query={query}
+          skeleton={
+            <Skeleton style={StyleSheet.absoluteFill}>
+              <DetailHero imageKey={null} tint="groupedField" height={heroHeight} />
+              <View style={styles.skeletonContent}>{skeleton}</View>
+            </Skeleton>
+          }
+        />
       )}
     </Screen>
   );
@@ -62,21 +78,8 @@ function useIsUnavailable({ error, isSuccess, isPlaceholderData }: UseQueryResul
   return isUnavailable;
 }
 
-function DetailSkeleton({ heroHeight }: { heroHeight: number }): ReactNode {
-  return (
-    <Skeleton style={StyleSheet.absoluteFill}>
-      <DetailHero imageKey={null} tint="groupedField" height={heroHeight} />
-      <SkeletonBlock width="60%" height={24} style={styles.block} />
-      <SkeletonBlock width="85%" style={styles.block} />
-      <SkeletonBlock width="40%" height={32} style={styles.block} />
-      <SkeletonBlock height={80} radius={radii.card} style={styles.block} />
-      <SkeletonBlock height={80} radius={radii.card} style={styles.block} />
-    </Skeleton>
-  );
-}
-
 const styles = StyleSheet.create({
   // Stays above the skeleton's hero.
   header: { zIndex: 1 },
-  block: { marginHorizontal: SCREEN_MARGIN, marginBottom: spacing.lg },
+  skeletonContent: { gap: spacing.lg, paddingHorizontal: SCREEN_MARGIN },
 });

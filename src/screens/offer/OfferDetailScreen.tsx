@@ -27,6 +27,7 @@ import { joinDetails } from "@/utils/format";
 import { hasEnded } from "@/utils/offerPhase";
 
 import { OfferOverview } from "./OfferOverview";
+import { OfferSkeleton } from "./OfferSkeleton";
 import { OfferTimePanel } from "./OfferTimePanel";
 
 // Keeps the price and the countdown on the first screen of a small phone.
@@ -38,7 +39,7 @@ export function OfferDetailScreen({ route }: StaticScreenProps<{ offerId: string
   const query = useOfferQuery(offerId);
   const heroHeight = Math.round(useWindowDimensions().height * HERO_WINDOW_FRACTION);
   return (
-    <DetailLoader key={offerId} resource="offer" query={query} heroHeight={heroHeight}>
+    <DetailLoader key={offerId} resource="offer" query={query} heroHeight={heroHeight} skeleton={<OfferSkeleton />}>
       {(offer) => <OfferContent offer={offer} heroHeight={heroHeight} refetch={query.refetch} />}
     </DetailLoader>
   );

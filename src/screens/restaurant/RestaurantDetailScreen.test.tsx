@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { apiMock, listRequestBodies } from "@/testing/apiMock";
+import { deferReply } from "@/testing/deferReply";
 import {
   addMinutesToNow,
   buildErrorResponse,
@@ -107,15 +108,23 @@ describe("Follow", () => {
     expect(screen.getByRole("button", { name: "Follow" })).toBeDisabled();
   });
 
-  it("applies before the response, and rolls back when the request fails", async () => {
+  it("applies before the response", async () => {
     await renderRestaurant({ user: buildUser() });
-    let sendResponse;
-    apiMock.onPost("/follows").reply(() => new Promise((resolve) => (sendResponse = resolve)));
+    deferReply(apiMock.onPost("/follows"));
+
+    await pressControl("Follow");
+
+    expect(await screen.findByRole("button", { name: "Following" })).toBeOnTheScreen();
+  });
+
+  it("rolls back when the request fails", async () => {
+    await renderRestaurant({ user: buildUser() });
+    const sendResponse = deferReply(apiMock.onPost("/follows"));
     apiMock.onGet("/follows").reply(503);
     await pressControl("Follow");
     await screen.findByRole("button", { name: "Following" });
 
-    sendResponse([503]);
+    await sendResponse(503);
 
     expect(await screen.findByText(/Pjata is unavailable/)).toBeOnTheScreen();
     expect(await screen.findByRole("button", { name: "Follow" })).toBeOnTheScreen();

@@ -27,6 +27,7 @@ import { MenuItemRow } from "./MenuItemRow";
 import { buildMenuRows, type MenuRow } from "./menuRows";
 import { RestaurantHeader } from "./RestaurantHeader";
 import { HERO_HEIGHT } from "./RestaurantHero";
+import { RestaurantSkeleton } from "./RestaurantSkeleton";
 import { SECTION_TABS_HEIGHT, SectionTabs } from "./SectionTabs";
 import { useMenuScroll } from "./useMenuScroll";
 
@@ -37,7 +38,13 @@ export function RestaurantDetailScreen({
   const restaurantQuery = useRestaurantQuery(restaurantId);
   const menuQuery = usePublicMenuQuery(restaurantId);
   return (
-    <DetailLoader key={restaurantId} resource="restaurant" query={restaurantQuery} heroHeight={HERO_HEIGHT}>
+    <DetailLoader
+      key={restaurantId}
+      resource="restaurant"
+      query={restaurantQuery}
+      heroHeight={HERO_HEIGHT}
+      skeleton={<RestaurantSkeleton />}
+    >
       {(restaurant) => <RestaurantContent restaurant={restaurant} menuQuery={menuQuery} menuItemId={menuItemId} />}
     </DetailLoader>
   );

@@ -10,7 +10,7 @@ import { radii, spacing } from "@/constants/layout";
 import { createStylesHook, useTheme } from "@/contexts/ThemeContext";
 
 export const HERO_HEIGHT = 100;
-const EMBLEM_SIZE = 80;
+export const EMBLEM_SIZE = 80;
 
 const PATTERN = [
   { left: "5%", top: 82, size: 56, rotate: "-16deg" },
