@@ -76,7 +76,7 @@ test.describe("without the location permission", () => {
 
   test("empty map of a chosen city", async ({ page, openApp, capture, t }) => {
     await openApp({
-      location: { locationSource: "city", localityName: "Korçë", origin: { lat: 40.6186, lng: 20.7808 } },
+      location: { locationSource: "locality", localityName: "Korçë", origin: { lat: 40.6186, lng: 20.7808 } },
     });
     await openTab(page, t, "Map");
     await expect(page.getByText(t("map.status.empty"))).toBeVisible();

@@ -39,7 +39,7 @@ test("restaurant detail as the restaurant changes", async ({ api, capture, openA
   await failRequests(page, "**/menu");
   await openApp({
     path: `/restaurants/${restaurant.id}`,
-    location: { locationSource: "city", localityName: "Tiranë" },
+    location: { locationSource: "locality", localityName: "Tiranë" },
   });
   await page.getByRole("button", { name: t("common.retry") }).scrollIntoViewIfNeeded();
   await capture("restaurant-longest-menu-error");

@@ -4,6 +4,7 @@ import type { Language, LocalizedText, Schemas } from "@/api/types";
 import { usePreferencesStore } from "@/stores/preferencesStore";
 import { getCurrentTime } from "@/utils/clock";
 import { formatDistance, formatPrice, localizeText } from "@/utils/format";
+import { isAllDay, type Shift } from "@/utils/shifts";
 import { formatClockTime, formatDate, getDayOffset } from "@/utils/tiraneTime";
 
 const MINUTE_MS = 60_000;
@@ -21,6 +22,8 @@ interface Formatters {
   formatDay: (instant: Date | string) => string;
   /** Returns "" for unknown hours. */
   formatOpenStatus: (openStatus: Schemas["OpenStatus"] | null) => string;
+  /** Returns one line per shift, and "" for a closed day. */
+  formatShifts: (shifts: Shift[]) => string;
 }
 
 /** Returns formatters for the current language. */
@@ -33,6 +36,10 @@ export function useFormatters(): Formatters {
     localizeText: (text) => localizeText(text, language),
     formatPrice: (priceLek) => formatPrice(priceLek, language),
     formatDistance: (distanceKm) => (distanceKm === null ? "" : formatDistance(distanceKm, language)),
+
+    formatShifts(shifts) {
+      return isAllDay(shifts) ? t("common.openStatus.always") : shifts.map((shift) => shift.join(" – ")).join("\n");
+    },
 
     formatDuration(durationMs) {
       const totalMinutes = Math.max(1, Math.ceil(durationMs / MINUTE_MS));

@@ -19,14 +19,10 @@ import { BecomeOwnerScreen } from "@/screens/profile/BecomeOwnerScreen";
 import { DeleteAccountScreen } from "@/screens/profile/DeleteAccountScreen";
 import { RestaurantDetailScreen } from "@/screens/restaurant/RestaurantDetailScreen";
 import { useIsSignedIn } from "@/stores/authStore";
-import { useLocationStore } from "@/stores/locationStore";
+import { useIsOnboarded } from "@/stores/locationStore";
 
 import { RootLayout } from "./RootLayout";
 import { Tabs } from "./Tabs";
-
-function useIsOnboarded(): boolean {
-  return useLocationStore((state) => state.locationSource !== null);
-}
 
 function useIsOnboarding(): boolean {
   return !useIsOnboarded();

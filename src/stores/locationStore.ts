@@ -7,9 +7,9 @@ import { buildPersistOptions } from "./persistence";
 
 interface LocationState {
   /** Null until onboarding, whose last step sets the origin, is complete. */
-  locationSource: "device" | "city" | null;
+  locationSource: "device" | "locality" | null;
   origin: Coordinates;
-  /** Set when `locationSource` is "city". */
+  /** Set when `locationSource` is "locality". */
   localityName: string | null;
   radiusKm: number;
 }
@@ -30,12 +30,21 @@ export function useOrigin(): Coordinates {
   return useLocationStore((state) => state.origin);
 }
 
+export function useIsOnboarded(): boolean {
+  return useLocationStore((state) => state.locationSource !== null);
+}
+
+/** Returns whether distances are measured from a locality's centre instead of the phone. */
+export function useIsLocalityOrigin(): boolean {
+  return useLocationStore((state) => state.locationSource === "locality");
+}
+
 export function setDeviceOrigin(origin: Coordinates): void {
   useLocationStore.setState({ locationSource: "device", origin, localityName: null });
 }
 
 export function setLocalityOrigin(localityName: string, origin: Coordinates): void {
-  useLocationStore.setState({ locationSource: "city", origin, localityName });
+  useLocationStore.setState({ locationSource: "locality", origin, localityName });
 }
 
 export function setRadiusKm(radiusKm: number): void {

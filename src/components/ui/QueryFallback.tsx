@@ -1,11 +1,11 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useIsOnline } from "@/hooks/useIsOnline";
 
-import { EmptyState, type EmptyStateProps } from "./EmptyState";
+import type { EmptyStateProps } from "./EmptyState";
 import { ErrorState } from "./ErrorState";
+import { OfflineState } from "./OfflineState";
 
 interface QueryFallbackProps extends Pick<EmptyStateProps, "layout"> {
   query: Pick<UseQueryResult, "error" | "isFetching"> & { refetch: () => unknown };
@@ -14,18 +14,8 @@ interface QueryFallbackProps extends Pick<EmptyStateProps, "layout"> {
 
 /** What a screen shows while `query` has no data: the offline state, the error state or the skeleton. */
 export function QueryFallback({ query, skeleton, layout }: QueryFallbackProps): ReactNode {
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
-  if (!isOnline) {
-    return (
-      <EmptyState
-        illustration="offline"
-        title={t("common.offline.title")}
-        message={t("common.offline.message")}
-        layout={layout}
-      />
-    );
-  }
+  if (!isOnline) return <OfflineState layout={layout} />;
   if (query.error && !query.isFetching) {
     return <ErrorState error={query.error} onRetry={query.refetch} layout={layout} />;
   }

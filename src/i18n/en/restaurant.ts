@@ -1,5 +1,5 @@
 export const restaurant = {
-  distance: { device: "from you", city: "from the centre" },
+  distance: { device: "from you", locality: "from the centre" },
   offers: { none: "No offers", caption: "right now" },
   hours: {
     title: "Opening hours",

@@ -1,7 +1,7 @@
 import type { restaurant as en } from "../en/restaurant";
 
 export const restaurant: typeof en = {
-  distance: { device: "larg teje", city: "nga qendra" },
+  distance: { device: "larg teje", locality: "nga qendra" },
   offers: { none: "Pa oferta", caption: "tani" },
   hours: {
     title: "Orari i punës",

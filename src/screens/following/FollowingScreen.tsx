@@ -8,9 +8,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { RestaurantSummary } from "@/api/discovery";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { OfferCountBadge } from "@/components/OfferCountBadge";
 import { PushDisabledNotice } from "@/components/PushDisabledNotice";
 import { SignInPrompt } from "@/components/SignInPrompt";
-import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListSkeleton } from "@/components/ui/ListSkeleton";
@@ -22,6 +22,7 @@ import { useCategory } from "@/hooks/categories";
 import { countFollows, useFollowsQuery } from "@/hooks/follows";
 import { useFollowActions } from "@/hooks/useFollowActions";
 import { useFormatters } from "@/hooks/useFormatters";
+import { useOpenRestaurantList } from "@/hooks/useOpenRestaurantList";
 import { useRefreshControl } from "@/hooks/useRefreshControl";
 import { useIsSignedIn } from "@/stores/authStore";
 import { joinDetails } from "@/utils/format";
@@ -100,7 +101,6 @@ interface FollowedRestaurantProps {
 }
 
 function FollowedRestaurant({ restaurant, onUnfollow }: FollowedRestaurantProps): ReactNode {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { localizeText, formatDistance } = useFormatters();
   const category = useCategory(restaurant.categoryIds[0]);
@@ -112,7 +112,7 @@ function FollowedRestaurant({ restaurant, onUnfollow }: FollowedRestaurantProps)
       categoryId={category?.id}
       title={restaurant.name}
       subtitle={joinDetails(category && localizeText(category.name), formatDistance(restaurant.distanceKm))}
-      trailing={offerCount > 0 && <Badge tone="danger" label={t("common.offerCount", { count: offerCount })} />}
+      trailing={offerCount > 0 && <OfferCountBadge count={offerCount} />}
       onPress={() => navigation.navigate("RestaurantDetail", { restaurantId: restaurant.id })}
       onUnfollow={onUnfollow}
     />
@@ -121,7 +121,7 @@ function FollowedRestaurant({ restaurant, onUnfollow }: FollowedRestaurantProps)
 
 function NoFollows(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openRestaurantList = useOpenRestaurantList();
   return (
     <EmptyState
       layout="compact"
@@ -129,14 +129,7 @@ function NoFollows(): ReactNode {
       title={t("following.empty.title")}
       message={t("following.empty.message")}
     >
-      <Button
-        label={t("following.findRestaurants")}
-        variant="secondary"
-        isCompact
-        onPress={() =>
-          navigation.navigate("Tabs", { screen: "Search", params: { target: "restaurant" } }, { pop: true })
-        }
-      />
+      <Button label={t("following.findRestaurants")} variant="secondary" isCompact onPress={openRestaurantList} />
     </EmptyState>
   );
 }

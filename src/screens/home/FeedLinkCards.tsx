@@ -10,9 +10,8 @@ import { Touchable } from "@/components/ui/Touchable";
 import type { IllustrationName } from "@/constants/illustrations";
 import { radii, SCREEN_MARGIN, spacing } from "@/constants/layout";
 import { createStylesHook } from "@/contexts/ThemeContext";
+import { useOpenRestaurantList } from "@/hooks/useOpenRestaurantList";
 import { useUserQuery } from "@/hooks/user";
-
-import { useOpenRestaurantList } from "./NearbyRestaurants";
 
 export function RestaurantsLinkCard(): ReactNode {
   const openRestaurantList = useOpenRestaurantList();

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,13 +5,9 @@ import { StyleSheet, View } from "react-native";
 import type { RestaurantSummary } from "@/api/discovery";
 import { RestaurantRow } from "@/components/RestaurantRow";
 import { SCREEN_MARGIN } from "@/constants/layout";
+import { useOpenRestaurantList } from "@/hooks/useOpenRestaurantList";
 
 import { FeedSectionHeader } from "./FeedSectionHeader";
-
-export function useOpenRestaurantList(): () => void {
-  const navigation = useNavigation();
-  return () => navigation.navigate("Tabs", { screen: "Search", params: { target: "restaurant" } });
-}
 
 export function NearbyRestaurants({ restaurants }: { restaurants: RestaurantSummary[] }): ReactNode {
   const { t } = useTranslation();

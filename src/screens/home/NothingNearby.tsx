@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState, type EmptyStateProps } from "@/components/ui/EmptyState";
+import { OfflineState } from "@/components/ui/OfflineState";
 import { getNextRadiusKm, TIRANA } from "@/constants/geography";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { setLocalityOrigin, setRadiusKm, useLocationStore } from "@/stores/locationStore";
@@ -31,16 +32,7 @@ export function NothingNearby({ title, layout, onClearCategory }: NothingNearbyP
   };
 
   // An empty cached list says nothing about what is there now.
-  if (!isOnline) {
-    return (
-      <EmptyState
-        illustration="offline"
-        title={t("common.offline.title")}
-        message={t("common.offline.message")}
-        layout={layout}
-      />
-    );
-  }
+  if (!isOnline) return <OfflineState layout={layout} />;
 
   if (isOutsideCoverage) {
     return (

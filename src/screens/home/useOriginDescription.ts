@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useReverseGeocodeQuery } from "@/hooks/geocode";
-import { useLocationStore } from "@/stores/locationStore";
+import { useIsLocalityOrigin, useLocationStore } from "@/stores/locationStore";
 
 interface OriginDescription {
   label: string;
@@ -12,13 +12,15 @@ interface OriginDescription {
 
 export function useOriginDescription(): OriginDescription {
   const { t } = useTranslation();
-  const { locationSource, origin, localityName, radiusKm } = useLocationStore();
-  const isLocality = locationSource === "city";
-  const { data: place } = useReverseGeocodeQuery(isLocality ? null : origin);
-  const isOutsideCoverage = place?.isOutsideCoverage ?? false;
+  const { origin, localityName, radiusKm } = useLocationStore();
+  const isLocality = useIsLocalityOrigin();
+  const { data: geocodedOrigin } = useReverseGeocodeQuery(isLocality ? null : origin);
+  const isOutsideCoverage = geocodedOrigin?.isOutsideCoverage ?? false;
   return {
     label:
-      localityName ?? place?.label ?? t(isOutsideCoverage ? "location.outsideAlbania" : "location.currentLocation"),
+      localityName ??
+      geocodedOrigin?.label ??
+      t(isOutsideCoverage ? "location.outsideAlbania" : "location.currentLocation"),
     radiusLabel: t(isLocality ? "location.withinRadiusOfCentre" : "location.withinRadius", { radius: radiusKm }),
     isLocality,
     isOutsideCoverage,

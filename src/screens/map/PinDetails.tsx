@@ -18,12 +18,12 @@ import { heights, radii, SCREEN_MARGIN, spacing } from "@/constants/layout";
 import { useRestaurantQuery } from "@/hooks/discovery";
 import { useUnexpiredOffers } from "@/hooks/useDeadlines";
 import { useIsOnline } from "@/hooks/useIsOnline";
-import { useLocationStore } from "@/stores/locationStore";
+import { useIsLocalityOrigin } from "@/stores/locationStore";
 
 export function PinDetails({ pin }: { pin: Pin }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFromCentre = useLocationStore((state) => state.locationSource === "city");
+  const isLocalityOrigin = useIsLocalityOrigin();
   const query = useRestaurantQuery(pin.id);
   if (hasErrorCode(query.error, "not_found")) return <Notice message={t("map.details.unavailable")} />;
 
@@ -32,7 +32,7 @@ export function PinDetails({ pin }: { pin: Pin }): ReactNode {
       <View style={styles.restaurant}>
         <RestaurantRow
           restaurant={query.data ?? { ...pin, categoryIds: [pin.categoryId] }}
-          distanceSuffix={isFromCentre ? t("restaurant.distance.city") : undefined}
+          distanceSuffix={isLocalityOrigin ? t("restaurant.distance.locality") : undefined}
         />
       </View>
       <PinOffers pin={pin} query={query} />

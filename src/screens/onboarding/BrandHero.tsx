@@ -10,7 +10,7 @@ import { Logo } from "./Logo";
 
 const CANVAS = { width: 390, height: 544 };
 
-const DISHES = [
+const ILLUSTRATIONS = [
   { name: "pizza", left: 22, top: 72, size: 92, rotate: "-12deg" },
   { name: "byrek", left: 164, top: 62, size: 66, rotate: "0deg" },
   { name: "healthy", left: 284, top: 68, size: 84, rotate: "10deg" },
@@ -32,7 +32,7 @@ export function BrandHero(): ReactNode {
       }
     >
       <View style={[styles.canvas, { transform: [{ scale }] }]}>
-        {DISHES.map(({ name, left, top, size, rotate }) => (
+        {ILLUSTRATIONS.map(({ name, left, top, size, rotate }) => (
           <View key={name} style={[styles.dish, { left, top, transform: [{ rotate }] }]}>
             <Illustration name={name} size={size} />
           </View>

@@ -14,7 +14,7 @@ import { Text } from "@/components/ui/Text";
 import { TextField } from "@/components/ui/TextField";
 import { SCREEN_MARGIN, spacing } from "@/constants/layout";
 import { useLocateDevice } from "@/hooks/useLocationPermission";
-import { setDeviceOrigin, setLocalityOrigin, useLocationStore } from "@/stores/locationStore";
+import { setDeviceOrigin, setLocalityOrigin, useIsOnboarded } from "@/stores/locationStore";
 
 import { LocalityResults } from "./LocalityResults";
 
@@ -23,7 +23,7 @@ export function LocalityPickerScreen(): ReactNode {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState("");
-  const isOnboarded = useLocationStore((state) => state.locationSource !== null);
+  const isOnboarded = useIsOnboarded();
 
   function closePicker(): void {
     // In onboarding, the first origin makes the navigator replace this screen with Home.

@@ -7,8 +7,9 @@ import { Sheet, type SheetProps } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { radii, spacing } from "@/constants/layout";
 import { createStylesHook } from "@/contexts/ThemeContext";
+import { useFormatters } from "@/hooks/useFormatters";
 import { getCurrentTime } from "@/utils/clock";
-import { isAllDay, type Shift, WEEKDAYS } from "@/utils/shifts";
+import { WEEKDAYS } from "@/utils/shifts";
 import { getWeekdayIndex } from "@/utils/tiraneTime";
 
 type HoursSheetProps = Pick<SheetProps, "isOpen" | "onClose"> & Pick<RestaurantDetail, "hours">;
@@ -16,17 +17,14 @@ type HoursSheetProps = Pick<SheetProps, "isOpen" | "onClose"> & Pick<RestaurantD
 export function HoursSheet({ hours, ...sheetProps }: HoursSheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { formatShifts } = useFormatters();
   const today = WEEKDAYS[getWeekdayIndex(getCurrentTime())];
-
-  function formatShifts(shifts: Shift[] = []): string {
-    return isAllDay(shifts) ? t("common.openStatus.always") : shifts.map((shift) => shift.join(" – ")).join("\n");
-  }
 
   return (
     <Sheet title={t("restaurant.hours.title")} {...sheetProps}>
       <View>
         {WEEKDAYS.map((weekday) => {
-          const shiftsText = formatShifts(hours[weekday]);
+          const shiftsText = formatShifts(hours[weekday] ?? []);
           const variant = weekday === today ? "bodyStrong" : "body";
           return (
             <View key={weekday} accessible style={[styles.day, weekday === today && styles.today]}>

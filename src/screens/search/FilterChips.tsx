@@ -6,7 +6,7 @@ import { Chip } from "@/components/ui/Chip";
 import { HorizontalList } from "@/components/ui/HorizontalList";
 import { useCategory } from "@/hooks/categories";
 import { useFormatters } from "@/hooks/useFormatters";
-import { useLocationStore } from "@/stores/locationStore";
+import { useIsLocalityOrigin } from "@/stores/locationStore";
 import { updateSearchFilters, useSearchRadiusKm, useSearchStore } from "@/stores/searchStore";
 
 /** Shows the value of each filter that is on, and the name of each that is off. */
@@ -14,7 +14,7 @@ export function FilterChips({ onOpenFilters }: { onOpenFilters: () => void }): R
   const { t } = useTranslation();
   const { localizeText, formatPrice } = useFormatters();
   const radius = useSearchRadiusKm();
-  const isFromCentre = useLocationStore((state) => state.locationSource === "city");
+  const isLocalityOrigin = useIsLocalityOrigin();
   const { category, type, maxPriceLek, openNow } = useSearchStore((state) => state.filters);
   const onlyCategory = useCategory(category?.length === 1 ? category[0] : undefined);
 
@@ -22,7 +22,7 @@ export function FilterChips({ onOpenFilters }: { onOpenFilters: () => void }): R
   const chips = [
     {
       name: t("search.filters.distance"),
-      value: t(isFromCentre ? "location.withinRadiusOfCentre" : "common.kilometres", { radius }),
+      value: t(isLocalityOrigin ? "location.withinRadiusOfCentre" : "common.kilometres", { radius }),
     },
     { name: t("search.filters.category"), value: onlyCategory ? localizeText(onlyCategory.name) : categoryCountText },
     { name: t("search.filters.offerType"), value: type && t(`common.offerTypes.${type}`) },

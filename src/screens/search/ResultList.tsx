@@ -4,8 +4,8 @@ import { StyleSheet } from "react-native";
 
 import { NearbyMenuItemRow } from "@/components/NearbyMenuItemRow";
 import { OfferCard } from "@/components/OfferCard";
+import { OfferCountBadge } from "@/components/OfferCountBadge";
 import { RestaurantRow } from "@/components/RestaurantRow";
-import { Badge } from "@/components/ui/Badge";
 import { Divider } from "@/components/ui/Divider";
 import { PagedList } from "@/components/ui/PagedList";
 import { Text } from "@/components/ui/Text";
@@ -45,17 +45,11 @@ function RowSeparator({ kind, isSectionStart }: { kind: ResultRow["kind"]; isSec
 }
 
 function RowContent({ row: { kind, item } }: { row: ResultRow }): ReactNode {
-  const { t } = useTranslation();
   const openOffer = useOpenOffer();
   if (kind === "offer") return <OfferCard offer={item} onPress={openOffer} />;
   if (kind === "menuItem") return <NearbyMenuItemRow menuItem={item} />;
-  const count = item.activeOfferCount;
-  return (
-    <RestaurantRow
-      restaurant={item}
-      trailing={count > 0 && <Badge tone="danger" label={t("common.offerCount", { count })} />}
-    />
-  );
+  const offerCount = item.activeOfferCount;
+  return <RestaurantRow restaurant={item} trailing={offerCount > 0 && <OfferCountBadge count={offerCount} />} />;
 }
 
 const styles = StyleSheet.create({
