@@ -32,7 +32,8 @@ export const assistant = {
   clear: {
     action: "Clear history",
     title: "Clear this chat?",
-    message: "Its messages and unconfirmed drafts are deleted for good. Anything you saved or published stays.",
+    message:
+      "Its messages and unconfirmed drafts are deleted for good. Anything you saved or published stays. A reply you reported stays until we review it.",
     confirm: "Clear chat",
   },
   draft: {

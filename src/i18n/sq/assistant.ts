@@ -24,7 +24,7 @@ export const assistant: typeof en = {
   },
   composer: {
     label: "Mesazhi",
-    placeholder: { diner: "Pyet për ushqim…", owner: "Pyet ose publiko diçka…" },
+    placeholder: { diner: "Pyet për ushqim…", owner: "Pyet ose publiko…" },
     send: "Dërgo",
   },
   spokenMessage: { user: "Ti: {{text}}", assistant: "Asistenti: {{text}}" },
@@ -34,7 +34,8 @@ export const assistant: typeof en = {
   clear: {
     action: "Fshi historikun",
     title: "Ta fshish këtë bisedë?",
-    message: "Mesazhet dhe draftet e pakonfirmuara fshihen përgjithmonë. Ato që ke ruajtur ose publikuar mbeten.",
+    message:
+      "Mesazhet dhe draftet e pakonfirmuara fshihen përgjithmonë. Ato që ke ruajtur ose publikuar mbeten. Një përgjigje që ke raportuar ruhet derisa ta shqyrtojmë.",
     confirm: "Fshi bisedën",
   },
   draft: {

@@ -52,6 +52,8 @@ export function Composer({ ref, placeholder, suggestions, canSend, onSend }: Com
           <InlineInput
             ref={inputRef}
             multiline
+            // On iOS, dismissing the keyboard commits a pending correction, which would restore the sent text.
+            autoCorrect={false}
             aria-label={t("assistant.composer.label")}
             placeholder={placeholder}
             value={text}
