@@ -42,7 +42,7 @@ function CategoryTile({ category }: { category: Category }): ReactNode {
   return (
     <Touchable style={[styles.cell, styles.tile, { backgroundColor: colors[tint] }]} onPress={selectCategory}>
       <Illustration name={illustration} size={48} />
-      <Text variant="captionStrong" align="center" numberOfLines={2} maxFontSizeMultiplier={1.1}>
+      <Text variant="captionStrong" align="center" numberOfLines={2} adjustsFontSizeToFit maxFontSizeMultiplier={1.1}>
         {localizeText(category.name)}
       </Text>
     </Touchable>
