@@ -1,7 +1,7 @@
 import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
 
 import type { CrashReporter } from "@/services/crashReporter/types";
-import { useAuthStore } from "@/stores/authStore";
+import { subscribeToSignOut } from "@/stores/authStore";
 
 import { ApiError } from "./errors";
 
@@ -57,8 +57,7 @@ export function createQueryClient(crashReporter: CrashReporter): QueryClient {
 
 /** Returns the function that unsubscribes. */
 export function clearPrivateDataOnSignOut(queryClient: QueryClient): () => void {
-  return useAuthStore.subscribe((state, previousState) => {
-    if (state.isSignedIn || !previousState.isSignedIn) return;
+  return subscribeToSignOut(() => {
     // Unlike removal, a reset also empties the observers of screens that stay mounted.
     for (const query of queryClient.getQueryCache().findAll({ queryKey: queryScopes.private })) query.reset();
     queryClient.getMutationCache().clear();

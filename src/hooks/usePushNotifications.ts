@@ -6,7 +6,7 @@ import { queryScopes } from "@/api/queryClient";
 import { updateUser } from "@/api/user";
 import { useServices } from "@/contexts/ServicesContext";
 import type { PushEvent } from "@/services/push/types";
-import { useAuthStore, useIsSignedIn } from "@/stores/authStore";
+import { subscribeToSignOut, useIsSignedIn } from "@/stores/authStore";
 
 import { NOTIFICATIONS_KEY, useMarkOfferReadMutation } from "./notifications";
 import { useOpenOffer } from "./useOpenOffer";
@@ -37,11 +37,9 @@ function usePushUnregistration(): void {
   const { pushService, crashReporter } = useServices();
   useEffect(
     () =>
-      useAuthStore.subscribe((state, previousState) => {
+      subscribeToSignOut(() => {
         // The server may learn of an offline sign-out much later, and would push until then.
-        if (previousState.isSignedIn && !state.isSignedIn) {
-          pushService.unregister().catch((error) => crashReporter.recordError(error));
-        }
+        pushService.unregister().catch((error) => crashReporter.recordError(error));
       }),
     [pushService, crashReporter],
   );

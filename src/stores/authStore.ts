@@ -12,6 +12,13 @@ interface AuthState {
 
 export const useAuthStore = create<AuthState>(() => ({ isSignedIn: false, pendingAction: null, pendingSignOut: null }));
 
+/** Calls `listener` whenever a session ends. Returns the function that unsubscribes. */
+export function subscribeToSignOut(listener: () => void): () => void {
+  return useAuthStore.subscribe((state, previousState) => {
+    if (previousState.isSignedIn && !state.isSignedIn) listener();
+  });
+}
+
 export function useIsSignedIn(): boolean {
   return useAuthStore((state) => state.isSignedIn);
 }

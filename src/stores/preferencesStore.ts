@@ -6,7 +6,7 @@ import type { Language, Schemas } from "@/api/types";
 import { DEFAULT_RADIUS_KM } from "@/constants/geography";
 import { i18n } from "@/i18n";
 
-import { useAuthStore } from "./authStore";
+import { subscribeToSignOut } from "./authStore";
 import { buildPersistOptions } from "./persistence";
 
 export interface Preferences {
@@ -38,9 +38,7 @@ usePreferencesStore.subscribe(({ language }) => {
 });
 
 // On a shared phone, one user's changes must not reach the next user's account.
-useAuthStore.subscribe((state, previousState) => {
-  if (previousState.isSignedIn && !state.isSignedIn) usePreferencesStore.setState({ unsyncedChanges: null });
-});
+subscribeToSignOut(() => usePreferencesStore.setState({ unsyncedChanges: null }));
 
 export function updatePreferences(changes: Partial<Preferences>): void {
   usePreferencesStore.setState((state) => ({ ...changes, unsyncedChanges: { ...state.unsyncedChanges, ...changes } }));

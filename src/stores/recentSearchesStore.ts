@@ -1,7 +1,7 @@
 import { create } from "zustand";
 import { persist } from "zustand/middleware";
 
-import { useAuthStore } from "./authStore";
+import { subscribeToSignOut } from "./authStore";
 import { buildPersistOptions } from "./persistence";
 import { resetSearch } from "./searchStore";
 
@@ -29,8 +29,7 @@ export function clearRecentSearches(): void {
 }
 
 // The next user of a shared phone must not see what the previous one searched for.
-useAuthStore.subscribe((state, previousState) => {
-  if (state.isSignedIn || !previousState.isSignedIn) return;
+subscribeToSignOut(() => {
   clearRecentSearches();
   resetSearch();
 });
