@@ -23,7 +23,11 @@ function observeDeviceState(): void {
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener("change", (state) => setFocused(state !== "background"));
+    const subscription = AppState.addEventListener("change", (state) => {
+      // iOS sends no connectivity events to an app in the background.
+      if (state === "active") void NetInfo.refresh();
+      setFocused(state !== "background");
+    });
     return () => subscription.remove();
   });
 }
