@@ -2,10 +2,11 @@ import { type ReactNode, type Ref, useState } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
 import { heights, radii, spacing } from "@/constants/layout";
-import { MAX_FONT_SCALE, typography } from "@/constants/typography";
-import { createStylesHook, useTheme } from "@/contexts/ThemeContext";
+import { typography } from "@/constants/typography";
+import { createStylesHook } from "@/contexts/ThemeContext";
 
 import { useFieldBoxStyles } from "./fieldBoxStyles";
+import { useThemedInputProps } from "./useThemedInputProps";
 
 interface InlineInputProps extends Omit<TextInputProps, "onFocus" | "onBlur"> {
   ref?: Ref<TextInput>;
@@ -17,14 +18,11 @@ interface InlineInputProps extends Omit<TextInputProps, "onFocus" | "onBlur"> {
 export function InlineInput({ isInvalid, style, ...props }: InlineInputProps): ReactNode {
   const styles = useStyles();
   const boxStyles = useFieldBoxStyles();
-  const { colors, scheme } = useTheme();
+  const themedProps = useThemedInputProps();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <TextInput
-      keyboardAppearance={scheme}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      placeholderTextColor={colors.textMuted}
-      cursorColor={colors.primary}
+      {...themedProps}
       autoComplete="off"
       style={[styles.input, style, isFocused && boxStyles.focused, isInvalid && boxStyles.invalid]}
       onFocus={() => setIsFocused(true)}

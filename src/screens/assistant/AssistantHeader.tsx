@@ -2,16 +2,15 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { RestaurantSwitcherSheet } from "@/components/RestaurantSwitcherSheet";
 import { Icon } from "@/components/ui/Icon";
 import { Illustration } from "@/components/ui/Illustration";
-import { OptionSheet } from "@/components/ui/OptionSheet";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { heights, radii, SCREEN_MARGIN, spacing } from "@/constants/layout";
 import { createStylesHook } from "@/contexts/ThemeContext";
 import { useOwnedRestaurantsQuery } from "@/hooks/ownedRestaurants";
 import { useSelectedRestaurant } from "@/hooks/useSelectedRestaurant";
-import { selectRestaurant } from "@/stores/ownerStore";
 
 export function AssistantHeader({ action }: { action?: ReactNode }): ReactNode {
   const { t } = useTranslation();
@@ -49,13 +48,11 @@ export function AssistantHeader({ action }: { action?: ReactNode }): ReactNode {
       )}
       {action}
       {restaurant && (
-        <OptionSheet
+        <RestaurantSwitcherSheet
           isOpen={isSwitcherOpen}
           onClose={() => setIsSwitcherOpen(false)}
           title={t("assistant.chooseRestaurant")}
-          options={restaurants.map(({ id, name, address }) => ({ value: id, label: name, description: address }))}
-          value={restaurant.id}
-          onChange={selectRestaurant}
+          selectedId={restaurant.id}
         />
       )}
     </View>

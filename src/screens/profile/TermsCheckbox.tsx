@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Icon } from "@/components/ui/Icon";
+import { CheckboxIcon } from "@/components/ui/CheckboxIcon";
 import { Text } from "@/components/ui/Text";
 import { TextLink } from "@/components/ui/TextLink";
 import { Touchable } from "@/components/ui/Touchable";
@@ -20,7 +20,7 @@ export function TermsCheckbox({ isChecked, onChange }: TermsCheckboxProps): Reac
   return (
     <View style={styles.row}>
       <Touchable role="checkbox" aria-checked={isChecked} onPress={() => onChange(!isChecked)} style={styles.checkbox}>
-        <Icon name={isChecked ? "checkbox" : "square-outline"} size={26} color={isChecked ? "primary" : "textMuted"} />
+        <CheckboxIcon isChecked={isChecked} />
         <Text style={styles.label}>{t("profile.becomeOwner.acceptTerms")}</Text>
       </Touchable>
       <TextLink label={t("profile.becomeOwner.readTerms")} hasChevron onPress={() => openPublicPage("terms")} />

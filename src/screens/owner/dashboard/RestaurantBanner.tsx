@@ -4,24 +4,21 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { OwnedRestaurant } from "@/api/ownedRestaurants";
+import { RestaurantSwitcherSheet } from "@/components/RestaurantSwitcherSheet";
 import { Thumbnail } from "@/components/Thumbnail";
 import { BrandGradient } from "@/components/ui/BrandGradient";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
-import { OptionSheet } from "@/components/ui/OptionSheet";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { radii, spacing } from "@/constants/layout";
-import { useOwnedRestaurantsQuery } from "@/hooks/ownedRestaurants";
-import { selectRestaurant } from "@/stores/ownerStore";
 import { joinDetails } from "@/utils/format";
 
 /** Shows the selected restaurant, and opens the switcher and the restaurant editor. */
 export function RestaurantBanner({ restaurant }: { restaurant: OwnedRestaurant }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: restaurants = [] } = useOwnedRestaurantsQuery();
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   const statistics = joinDetails(
     t(`dashboard.restaurant.status.${restaurant.status}`),
@@ -61,20 +58,14 @@ export function RestaurantBanner({ restaurant }: { restaurant: OwnedRestaurant }
         color="onDark"
         onPress={() => navigation.navigate("RestaurantEditor", { restaurantId: restaurant.id })}
       />
-      <OptionSheet
+      <RestaurantSwitcherSheet
         isOpen={isSwitcherOpen}
         onClose={() => setIsSwitcherOpen(false)}
         title={t("dashboard.title")}
-        options={restaurants.map(({ id, name, status, address }) => ({
-          value: id,
-          label: name,
-          description: joinDetails(t(`dashboard.restaurant.status.${status}`), address),
-        }))}
-        value={restaurant.id}
-        onChange={selectRestaurant}
+        selectedId={restaurant.id}
       >
         <Button label={t("dashboard.restaurant.add")} icon="add" variant="secondary" onPress={addRestaurant} />
-      </OptionSheet>
+      </RestaurantSwitcherSheet>
     </BrandGradient>
   );
 }

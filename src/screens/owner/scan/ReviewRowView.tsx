@@ -2,8 +2,8 @@ import { memo, type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { type TextInput, useWindowDimensions, View } from "react-native";
 
+import { CheckboxIcon } from "@/components/ui/CheckboxIcon";
 import { Field } from "@/components/ui/Field";
-import { Icon } from "@/components/ui/Icon";
 import { InlineInput } from "@/components/ui/InlineInput";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -62,11 +62,7 @@ export const ReviewRowView = memo(function ReviewRowView({
         style={styles.checkbox}
         onPress={() => onChange(item.id, { isSelected: !isSelected })}
       >
-        <Icon
-          name={isSelected ? "checkbox" : "square-outline"}
-          size={26}
-          color={isSelected ? "primary" : "textMuted"}
-        />
+        <CheckboxIcon isChecked={isSelected} />
       </Touchable>
       <Field error={error} style={styles.field}>
         <View style={styles.inputs}>

@@ -1,0 +1,9 @@
+import type { ReactNode } from "react";
+
+import { Icon } from "./Icon";
+
+export function CheckboxIcon({ isChecked }: { isChecked: boolean }): ReactNode {
+  return (
+    <Icon name={isChecked ? "checkbox" : "square-outline"} size={26} color={isChecked ? "primary" : "textMuted"} />
+  );
+}
