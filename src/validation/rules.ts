@@ -35,8 +35,8 @@ export function Satisfies<Value, Model = unknown>(...rules: Rule<Value, Model>[]
   };
 }
 
-// Counts code points, as the server does.
-function isWithinLength(text: string, maxLength: number): boolean {
+/** Counts code points, as the server does. */
+export function isWithinLength(text: string, maxLength: number): boolean {
   return [...text.trim()].length <= maxLength;
 }
 

@@ -8,6 +8,7 @@ import { InlineInput } from "@/components/ui/InlineInput";
 import { radii, SCREEN_MARGIN, spacing } from "@/constants/layout";
 import { MAX_CHAT_MESSAGE_LENGTH } from "@/constants/limits";
 import { hasText } from "@/utils/localizedText";
+import { isWithinLength } from "@/validation/rules";
 
 const INPUT_HEIGHT = 48;
 
@@ -30,8 +31,8 @@ export function Composer({ ref, placeholder, suggestions, canSend, onSend }: Com
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState("");
-  // Counts code points, as the server does. `maxLength` would silently truncate pasted text.
-  const isTooLong = [...text.trim()].length > MAX_CHAT_MESSAGE_LENGTH;
+  // `maxLength` would silently truncate pasted text.
+  const isTooLong = !isWithinLength(text, MAX_CHAT_MESSAGE_LENGTH);
 
   useImperativeHandle(ref, () => ({
     appendText(addedText) {
