@@ -10,6 +10,7 @@ import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
 import { spacing } from "@/constants/layout";
 import { useConfirmDraftMutation } from "@/hooks/chatDrafts";
+import { useOwnedRestaurant } from "@/hooks/ownedRestaurants";
 import { useConfirmLargeDiscount } from "@/hooks/useConfirmLargeDiscount";
 import { getErrorMessage } from "@/i18n/errorMessages";
 import { showToast } from "@/stores/toastStore";
@@ -31,6 +32,7 @@ export function DraftActions({ messageId, draft, disabled }: DraftActionsProps):
   const navigation = useNavigation();
   const confirmMutation = useConfirmDraftMutation();
   const confirmLargeDiscount = useConfirmLargeDiscount();
+  const restaurant = useOwnedRestaurant(draft.payload.restaurantId);
   const isValid = draft.fieldErrors.length === 0;
   const requestError = confirmMutation.error ? getErrorMessage(confirmMutation.error) : undefined;
 
@@ -41,11 +43,14 @@ export function DraftActions({ messageId, draft, disabled }: DraftActionsProps):
     else navigation.navigate("MenuItemEditor", { ...params, draft: draft.payload });
   }
 
+  function showPublishedToast(): void {
+    if (restaurant?.status === "draft") showToast({ tone: "info", message: t("offerEditor.saved.hidden") });
+    else showToast({ tone: "success", message: t(`assistant.draft.published.${draft.kind}`) });
+  }
+
   async function confirmDraft(): Promise<void> {
     if (draft.kind === "offer" && !(await confirmLargeDiscount(draft.payload))) return openEditor();
-    confirmMutation.mutate(messageId, {
-      onSuccess: () => showToast({ tone: "success", message: t(`assistant.draft.published.${draft.kind}`) }),
-    });
+    confirmMutation.mutate(messageId, { onSuccess: showPublishedToast });
   }
 
   // Stays mounted when the state changes, because `onSuccess` does not run after an unmount.

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { apiMock, listRequestBodies } from "@/testing/apiMock";
 import { buildChatMessage, buildMenuItemDraft, buildOfferDraft, mockChatRoutes } from "@/testing/chatRoutesMock";
 import { deferReply } from "@/testing/deferReply";
-import { addMinutesToNow, buildErrorResponse, buildUser } from "@/testing/factories";
+import { addMinutesToNow, buildErrorResponse, buildRestaurant, buildUser } from "@/testing/factories";
 import { pressControl } from "@/testing/interactions";
 import { mockOwnerReads } from "@/testing/ownerApiMock";
 import { renderApp, setOnline } from "@/testing/renderApp";
@@ -14,8 +14,8 @@ function mockDraft(draftAction) {
   mockChatRoutes([buildChatMessage({ id: "message-1", draftAction })]);
 }
 
-async function renderDraft(draft = buildOfferDraft()) {
-  mockOwnerReads();
+async function renderDraft(draft = buildOfferDraft(), restaurant = buildRestaurant()) {
+  mockOwnerReads({ restaurants: [restaurant] });
   mockDraft(draft);
   await renderApp({ user: buildUser({ role: "owner" }), route: ["Assistant"] });
   await screen.findByText("Draft");
@@ -54,6 +54,14 @@ it.each([
   await pressControl("Confirm");
 
   expect(await screen.findByText(expectedToast)).toBeOnTheScreen();
+});
+
+it("says that diners cannot see the offer of an unpublished restaurant", async () => {
+  await renderDraft(buildOfferDraft(), buildRestaurant({ status: "draft" }));
+
+  await pressControl("Confirm");
+
+  expect(await screen.findByText(/while the restaurant is hidden/)).toBeOnTheScreen();
 });
 
 it("ignores Confirm while its request is pending", async () => {
