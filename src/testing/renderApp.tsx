@@ -1,6 +1,6 @@
 import { onlineManager } from "@tanstack/react-query";
 import { act, render, screen, waitFor } from "@testing-library/react-native";
-import { Animated } from "react-native";
+import { Animated, VirtualizedList } from "react-native";
 
 import { App } from "@/App";
 import { TIRANA } from "@/constants/geography";
@@ -17,6 +17,15 @@ export function mockUserRoutes(user) {
   const storedUser = { ...user };
   apiMock.onGet("/me").reply(() => [200, storedUser]);
   apiMock.onPatch("/me").reply((request) => [200, Object.assign(storedUser, JSON.parse(request.data))]);
+}
+
+/** Removes two library timers that would set state outside `act`. */
+function mockDelayedUpdates() {
+  // The tab navigator starts its timer when the transition ends.
+  jest.spyOn(Animated, "parallel").mockReturnValue({ start: jest.fn() });
+  jest.spyOn(VirtualizedList.prototype, "_scheduleCellsToRenderUpdate").mockImplementation(function () {
+    this._updateCellsToRender();
+  });
 }
 
 /**
@@ -36,8 +45,7 @@ export async function renderApp({ user = null, route = null, isOnboarded = true,
   };
   if (user) mockUserRoutes(user);
   if (isOnboarded) setDeviceOrigin(TIRANA.coordinates);
-  // The tab navigator sets state outside `act` 32 ms after its transition ends, so the transition never runs.
-  jest.spyOn(Animated, "parallel").mockReturnValue({ start: jest.fn() });
+  mockDelayedUpdates();
 
   render(<App services={services} />);
   // Startup and the first screen load their modules synchronously, which must not count against a query's timeout.
