@@ -26,6 +26,12 @@ test("menu with drafts", async ({ page, api, server, openApp, t, capture }) => {
   await capture("menu-editor-reorder-items");
   await page.getByRole("radio", { name: t("menuEditor.reorder.sections") }).click();
   await capture("menu-editor-reorder-sections");
+  await page
+    .getByRole("button", { name: t("common.moreActions") })
+    .last()
+    .click();
+  await capture("menu-editor-reorder-actions");
+  await getButton(page, t("menuEditor.reorder.moveToTop")).click();
   await getButton(page, t("menuEditor.reorder.save")).click();
 
   const translateButton = getButton(page, t("menuEditor.translation.start", { total: 1 }));
