@@ -10,10 +10,10 @@ const RIVER_ROW_INTERVAL = 4;
 const STREET_WIDTH_BY_DEPTH = [4, 3.2, 2.4, 2, 1.7];
 const LANE_WIDTH = 1.3;
 
-export type Point = [x: number, y: number];
+type Point = [x: number, y: number];
 type Quad = [Point, Point, Point, Point];
 
-export interface Shape {
+interface Shape {
   layer: "park" | "road" | "water" | "bridge";
   points: Point[];
   /** Absent for a filled area. */
