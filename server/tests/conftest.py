@@ -1,3 +1,5 @@
+import gc
+
 pytest_plugins = [
     "tests.support.application",
     "tests.support.database",
@@ -5,3 +7,8 @@ pytest_plugins = [
     "tests.support.factories",
     "tests.support.network",
 ]
+
+
+def pytest_collection_finish():
+    # Otherwise each full garbage collection scans every imported module and collected test again.
+    gc.freeze()

@@ -61,6 +61,8 @@ async def test_scan_uploaded_during_broker_outage_completes_later(upload_scan, r
     assert (await get_scan(response.json()["id"]))["state"] == "ready"
 
 
+# Celery's SQLAlchemy transport uses this deprecated strategy.
+@pytest.mark.filterwarnings("ignore:The ``noload`` loader strategy")
 async def test_scan_completes_after_worker_is_killed(
     integrations, upload_scan, run_requeued_jobs, get_scan, database_url, tmp_path
 ):

@@ -51,9 +51,14 @@ def clock():
     return ManualClock(WEDNESDAY_NOON)
 
 
+@pytest.fixture(scope="session")
+def shared_settings(database_url):
+    return build_settings(database_url)
+
+
 @pytest.fixture
-def settings(database_url, tmp_path):
-    return build_settings(database_url, media_directory=tmp_path / "media")
+def settings(shared_settings, tmp_path):
+    return shared_settings.model_copy(update={"media_directory": tmp_path / "media"})
 
 
 @pytest.fixture
@@ -74,9 +79,8 @@ async def session(context):
 
 
 @pytest.fixture(scope="session")
-def shared_app(database_url):
-    settings = build_settings(database_url)
-    return create_app(settings, build_dev_integrations(settings))
+def shared_app(shared_settings):
+    return create_app(shared_settings, build_dev_integrations(shared_settings))
 
 
 @pytest.fixture
