@@ -61,14 +61,16 @@ def stack_regions(page: Image.Image, regions: list[Box]) -> Image.Image:
     return ImageOps.expand(column, REGION_GAP, "white")
 
 
-def recognize_lines(image: Image.Image, mode: SegmentationMode, language: str) -> list[list[Word]]:
+def recognize_lines(
+    image: Image.Image, mode: SegmentationMode, language: str, timeout_seconds: float | None = None
+) -> list[list[Word]]:
     try:
         table = pytesseract.image_to_data(
             image,
             lang=language,
             config=f"--psm {mode} --dpi 300",
             output_type=pytesseract.Output.DICT,
-            timeout=PASS_TIMEOUT_SECONDS,
+            timeout=timeout_seconds or PASS_TIMEOUT_SECONDS,
         )
     except RuntimeError as error:  # pytesseract raises it for a timeout and for a non-zero exit status.
         raise ScanError(f"Tesseract failed: {error}", ScanErrorCode.SCANNER_FAILED) from error
