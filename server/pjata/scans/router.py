@@ -33,5 +33,5 @@ async def retry_scan(scan_id: UUID, owner: CurrentOwner, context: Context, sessi
 
 @router.post("/scans/{scan_id}/items", status_code=201)
 async def save_scan_items(scan_id: UUID, values: ScanItemsCreate, owner: CurrentOwner, session: Session) -> MenuRead:
-    """Add the reviewed items to the menu as drafts. An item that is already saved is skipped."""
+    """Add the reviewed items to the menu as drafts. A saved draft is updated, and a published item is skipped."""
     return await service.save_scan_items(session, owner, scan_id, values.items)

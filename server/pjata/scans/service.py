@@ -13,9 +13,9 @@ from pjata.core.validation import (
     raise_field_errors,
 )
 from pjata.media.service import store_upload
-from pjata.menus.item_service import create_item
-from pjata.menus.models import MenuItem, MenuItemSource
-from pjata.menus.schemas import MenuItemCreate, MenuRead
+from pjata.menus.item_service import create_item, update_item
+from pjata.menus.models import MenuItem, MenuItemSource, MenuItemStatus
+from pjata.menus.schemas import MenuItemCreate, MenuItemUpdate, MenuRead
 from pjata.menus.section_service import get_or_create_section
 from pjata.menus.service import list_items, read_menu
 from pjata.restaurants.ownership import get_owned_row, lock_owned_row
@@ -84,9 +84,13 @@ async def save_scan_items(
     item_by_id = {item.id: item for item in map(ScanItem.model_validate, job.items)}
     raise_field_errors(list_review_errors(reviewed_items, set(item_by_id)))
     for reviewed_item in reviewed_items:
-        if await session.get(MenuItem, reviewed_item.id) is None:
-            item = item_by_id[reviewed_item.id].model_copy(update=dict(reviewed_item))
+        item = item_by_id[reviewed_item.id].model_copy(update=dict(reviewed_item))
+        saved_item = await session.get(MenuItem, item.id)
+        if saved_item is None:
             await create_draft(session, owner, restaurant.id, item)
+        elif saved_item.status == MenuItemStatus.DRAFT:
+            changes = MenuItemUpdate(name={**saved_item.name, item.language: item.name}, price_lek=item.price_lek)
+            await update_item(session, owner, item.id, changes)
     return await read_menu(session, restaurant.id)
 
 

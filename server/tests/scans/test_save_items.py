@@ -1,5 +1,5 @@
 import asyncio
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 from sqlalchemy import func, select
@@ -112,3 +112,17 @@ async def test_processing_scan_cannot_be_saved(save_items):
     response = await save_items([{"id": str(uuid4()), "name": "Byrek", "priceLek": 100}])
 
     assert (response.status_code, response.json()["code"]) == (409, "invalid_state")
+
+
+@pytest.mark.parametrize(("status", "expected"), [("draft", ("Tavë dheu", 700)), ("published", ("Margarita", 600))])
+async def test_second_save_applies_edits_only_to_draft(
+    scan_id, run_scan, section, create_menu_item, owner_client, reload_row, status, expected
+):
+    item_id = (await run_scan(scan_id))["items"][0]["id"]
+    saved_item = await create_menu_item(section, id=UUID(item_id), price_lek=600, status=status)
+    body = {"items": [{"id": item_id, "name": "Tavë dheu", "priceLek": 700}]}
+
+    (await owner_client.post(f"/scans/{scan_id}/items", json=body)).raise_for_status()
+
+    item = await reload_row(saved_item)
+    assert (item.name["sq"], item.price_lek) == expected
