@@ -1,7 +1,7 @@
 """Loads invented restaurants, menus and active offers: `python -m dev.seed`. A second run renews the offers."""
 
 import asyncio
-from datetime import datetime, timedelta
+from datetime import datetime, time, timedelta
 from typing import get_args
 from uuid import NAMESPACE_URL, UUID, uuid5
 
@@ -14,7 +14,7 @@ from dev.sample_photos import store_sample_photo
 from dev.settings import DevSettings
 from dev.stand_ins.clock import OffsetClock
 from pjata.categories.models import Category
-from pjata.core.clock import get_next_local_midnight
+from pjata.core.clock import TIRANE, get_local_date, get_next_local_midnight
 from pjata.core.database import create_unpooled_engine
 from pjata.live.events import emit_restaurant_event
 from pjata.menus.models import MenuItem, MenuItemStatus, MenuSection
@@ -41,10 +41,9 @@ async def get_or_create_owner(session: AsyncSession, email: str, now: datetime) 
 
 def build_offer(sample: SampleOffer, item: MenuItem, now: datetime) -> Offer:
     is_daily = sample.type == OfferType.DAILY
-    starts_at = now.replace(minute=0, second=0, microsecond=0)
-    ends_at = (starts_at if is_daily else now.replace(second=0, microsecond=0)) + timedelta(
-        minutes=sample.remaining_minutes
-    )
+    minute = now.replace(second=0, microsecond=0)
+    starts_at = max(minute - timedelta(minutes=30), datetime.combine(get_local_date(now), time.min, TIRANE))
+    ends_at = (minute.replace(minute=0) if is_daily else minute) + timedelta(minutes=sample.remaining_minutes)
     return Offer(
         id=build_sample_id(item.id, "offer"),
         restaurant_id=item.restaurant_id,
@@ -87,8 +86,9 @@ async def save_restaurant(
 
 
 async def save_sample_data(session: AsyncSession, settings: DevSettings, data: SampleData, now: datetime) -> None:
-    for sample in data.restaurants:
-        restaurant = await save_restaurant(session, settings, sample, now)
+    for index, sample in enumerate(data.restaurants):
+        # An owner's restaurants are listed by creation time.
+        restaurant = await save_restaurant(session, settings, sample, now + timedelta(microseconds=index))
         # A Daily Dish that was published by hand would conflict with the sample one.
         await session.execute(update(Offer).where(Offer.restaurant_id == restaurant.id).values(is_daily_dish=False))
         for position, sample_item in enumerate(sample.items):
