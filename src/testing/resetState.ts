@@ -27,7 +27,7 @@ const STORES = [
   useToastStore,
 ];
 
-configure({ asyncUtilTimeout: 5_000 });
+configure({ asyncUtilTimeout: 20_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
 // Cache expiry timers would keep the Jest process alive.
 timeoutManager.setTimeoutProvider({

@@ -13,8 +13,8 @@ import { createStylesHook } from "@/contexts/ThemeContext";
 import { hideToast, type Toast, useToastStore } from "@/stores/toastStore";
 
 const DURATION_MS = 5000;
-// Clears the tab bar and a pinned footer.
-const BOTTOM_OFFSET = 88;
+// Clears a pinned footer, and the chat's composer above the tab bar.
+const BOTTOM_OFFSET = 116;
 
 const TONES: Record<Toast["tone"], { icon: IconName; haptic?: NotificationFeedbackType }> = {
   success: { icon: "checkmark-circle", haptic: NotificationFeedbackType.Success },

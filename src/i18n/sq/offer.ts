@@ -10,6 +10,7 @@ export const offer: typeof en = {
   },
   formerPrice: "Ishte në ofertë për {{price}}.",
   noBooking: "Pa rezervim. Kërkoje ofertën dhe paguaj në restorant.",
+  alternatives: "Oferta të tjera pranë",
   viewRestaurant: "Shiko restorantin",
   seeNearby: "Shiko ofertat pranë teje",
   unavailable: {

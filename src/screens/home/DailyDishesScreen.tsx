@@ -7,10 +7,10 @@ import { Skeleton, SkeletonBlock } from "@/components/ui/Skeleton";
 import { radii, SCREEN_MARGIN } from "@/constants/layout";
 import { useOffersQuery } from "@/hooks/discovery";
 import { useUnexpiredOffers } from "@/hooks/useDeadlines";
+import { useNearbyParams } from "@/hooks/useNearbyParams";
 
 import { BANNER_HEIGHT, DailyDishBanner } from "./DailyDishBanner";
 import { NearbyListLayout } from "./NearbyListLayout";
-import { useNearbyParams } from "./useNearbyParams";
 
 export function DailyDishesScreen({ route }: StaticScreenProps<{ categoryId?: string } | undefined>): ReactNode {
   const { t } = useTranslation();

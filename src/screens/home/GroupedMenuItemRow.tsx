@@ -38,11 +38,13 @@ export function GroupedMenuItemRow({ menuItem, startsGroup }: GroupedMenuItemRow
         onPress={() => navigation.navigate("RestaurantDetail", { restaurantId, menuItemId: menuItem.id })}
         style={styles.menuItem}
       >
-        {photoKey && <Thumbnail imageKey={photoKey} categoryId={restaurant.categoryIds[0]} width={56} />}
-        <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
-          {localizeText(menuItem.name)}
-        </Text>
-        <PriceTag priceLek={menuItem.priceLek} />
+        <View style={styles.details}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {localizeText(menuItem.name)}
+          </Text>
+          <PriceTag priceLek={menuItem.priceLek} />
+        </View>
+        {photoKey && <Thumbnail imageKey={photoKey} categoryId={restaurant.categoryIds[0]} width={76} height={56} />}
       </Touchable>
     </View>
   );
@@ -65,5 +67,5 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: 10,
     paddingVertical: spacing.sm,
   },
-  name: { flex: 1 },
+  details: { flex: 1 },
 }));

@@ -7,13 +7,13 @@ import { Screen } from "@/components/layout/Screen";
 import { OFFER_IMAGE_HEIGHT } from "@/components/OfferCard";
 import { PagedList } from "@/components/ui/PagedList";
 import { spacing } from "@/constants/layout";
+import { useNearbyParams } from "@/hooks/useNearbyParams";
 
 import { type FeedRow, getRowKey } from "./feedRows";
 import { FeedRowView } from "./FeedRowView";
 import { CompactHeader } from "./HomeHeader";
 import { LocationSheet } from "./LocationSheet";
 import { useHomeFeed } from "./useHomeFeed";
-import { useNearbyParams } from "./useNearbyParams";
 
 export function HomeScreen(): ReactNode {
   const [categoryId, setCategoryId] = useState<string>();

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 
 import { ListSkeleton } from "@/components/ui/ListSkeleton";
 import { useMenuItemsQuery } from "@/hooks/discovery";
+import { useNearbyParams } from "@/hooks/useNearbyParams";
 
 import { GroupedMenuItemRow } from "./GroupedMenuItemRow";
 import { NearbyListLayout } from "./NearbyListLayout";
-import { useNearbyParams } from "./useNearbyParams";
 
 export function NearbyMenuItemsScreen({ route }: StaticScreenProps<{ categoryId?: string } | undefined>): ReactNode {
   const { t } = useTranslation();

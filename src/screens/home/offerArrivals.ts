@@ -2,9 +2,8 @@ import type { UseInfiniteQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 
 import type { OfferSummary } from "@/api/discovery";
+import type { NearbyParams } from "@/hooks/useNearbyParams";
 import { getCurrentTime } from "@/utils/clock";
-
-import type { NearbyParams } from "./useNearbyParams";
 
 /** The time in epoch ms, by offer id, at which an offer joined a list that the diner had already seen. */
 export type ArrivalTimes = Record<string, number>;

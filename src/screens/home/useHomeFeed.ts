@@ -5,11 +5,11 @@ import type { OfferSummary } from "@/api/discovery";
 import { useCategoriesQuery } from "@/hooks/categories";
 import { useMenuItemsQuery, useOffersQuery, useRestaurantsQuery } from "@/hooks/discovery";
 import { useUnexpiredOffers } from "@/hooks/useDeadlines";
+import type { NearbyParams } from "@/hooks/useNearbyParams";
 import { refreshOrigin } from "@/hooks/useOriginRefresh";
 
 import { buildFeedRows, FALLBACK_ROWS, type FeedRow } from "./feedRows";
 import { useArrivalTimes } from "./offerArrivals";
-import type { NearbyParams } from "./useNearbyParams";
 
 const MENU_ITEM_LIMIT = 10;
 const RESTAURANT_LIMIT = 5;

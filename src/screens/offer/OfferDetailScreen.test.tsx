@@ -2,7 +2,14 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import { Linking, Share, StatusBar } from "react-native";
 
 import { apiMock } from "@/testing/apiMock";
-import { addMinutesToNow, buildErrorResponse, buildOffer, buildRestaurant, buildUser } from "@/testing/factories";
+import {
+  addMinutesToNow,
+  buildErrorResponse,
+  buildOffer,
+  buildPage,
+  buildRestaurant,
+  buildUser,
+} from "@/testing/factories";
 import { FakeWebSocket } from "@/testing/FakeWebSocket";
 import { pressControl } from "@/testing/interactions";
 import { navigateTo, renderApp, setOnline } from "@/testing/renderApp";
@@ -44,6 +51,15 @@ it.each([
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
   expect(screen.queryByRole("timer")).not.toBeOnTheScreen();
+});
+
+it("lists other nearby offers under an ended offer", async () => {
+  apiMock.onGet("/offers").reply(200, buildPage([buildOffer({ title: { sq: "Kalcone", en: "Calzone" } })]));
+
+  await renderOffer({ status: "withdrawn" });
+
+  expect(await screen.findByText("Still on offer nearby")).toBeOnTheScreen();
+  expect(screen.getByText("Calzone")).toBeOnTheScreen();
 });
 
 it("re-renders only the countdown on a tick", async () => {

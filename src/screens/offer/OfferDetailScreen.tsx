@@ -26,6 +26,7 @@ import { useOfferPhase } from "@/hooks/useOfferPhase";
 import { joinDetails } from "@/utils/format";
 import { hasEnded } from "@/utils/offerPhase";
 
+import { AlternativeOffers } from "./AlternativeOffers";
 import { OfferOverview } from "./OfferOverview";
 import { OfferSkeleton } from "./OfferSkeleton";
 import { OfferTimePanel } from "./OfferTimePanel";
@@ -93,7 +94,9 @@ function OfferContent({ offer, heroHeight, refetch }: OfferContentProps): ReactN
           <OfferOverview offer={offer} isEnded={isEnded} />
           {!isEnded && <OfferTimePanel offer={offer} phase={phase} />}
           <RestaurantLink restaurant={restaurant} onPress={openRestaurant} />
-          {!isEnded && (
+          {isEnded ? (
+            <AlternativeOffers endedOfferId={offer.id} />
+          ) : (
             <Text variant="caption" color="textMuted" align="center">
               {t("offer.noBooking")}
             </Text>

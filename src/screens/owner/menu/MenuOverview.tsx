@@ -33,7 +33,7 @@ export function MenuOverview({ menu, onRefresh }: { menu: OwnedMenu; onRefresh: 
   const { sectionSheet, openSectionSheet } = useSectionSheet(restaurantId);
   const rows = useMemo(() => buildMenuRows(sections), [sections]);
   const menuItems = listMenuItems(sections);
-  const hasPhotos = menuItems.some(({ photoKey }) => photoKey !== null);
+  const sectionIdsWithPhotos = new Set(menuItems.filter(({ photoKey }) => photoKey).map(({ sectionId }) => sectionId));
   const draftCount = countCompleteDrafts(sections);
 
   function openItemEditor(params: { menuItemId?: string; sectionId?: string }): void {
@@ -56,7 +56,7 @@ export function MenuOverview({ menu, onRefresh }: { menu: OwnedMenu; onRefresh: 
       <CardRow index={row.index} rowCount={row.rowCount}>
         <OwnedMenuItemRow
           menuItem={row.menuItem}
-          hasThumbnail={hasPhotos}
+          hasThumbnail={sectionIdsWithPhotos.has(row.menuItem.sectionId)}
           categoryId={categoryId}
           onPress={() => openItemEditor({ menuItemId: row.menuItem.id })}
         />

@@ -9,7 +9,7 @@ export interface NearbyParams extends Coordinates {
 }
 
 /** Returns the same object until the origin, the radius or the category changes. */
-export function useNearbyParams(categoryId: string | undefined): NearbyParams {
+export function useNearbyParams(categoryId?: string): NearbyParams {
   const { lat, lng } = useOrigin();
   const radius = useLocationStore((state) => state.radiusKm);
   return useMemo(
