@@ -9,6 +9,7 @@ const GALLERY_VARIANTS = {
   "en-light": { language: "en", colorScheme: "light" },
   "sq-dark": { language: "sq", colorScheme: "dark" },
   "sq-320": { language: "sq", colorScheme: "light", viewport: { width: 320, height: 640 } },
+  "sq-large-text": { language: "sq", colorScheme: "light", textScale: 1.3 },
 };
 
 export default defineConfig({
@@ -41,7 +42,7 @@ export default defineConfig({
   webServer: process.env.PREVIEW_URL
     ? undefined
     : {
-        command: `expo export dev --platform web && serve dev/dist --single --no-clipboard --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
+        command: `expo export dev --platform web && serve dev/dist --single --no-clipboard --no-compression --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
         env: { EXPO_OFFLINE: "1", NO_UPDATE_CHECK: "1" },
         port: PREVIEW_PORT,
         timeout: 600_000,

@@ -1,59 +1,87 @@
-import { formatInTimeZone, fromZonedTime } from "date-fns-tz";
 import type { ReactNode } from "react";
 
 import { radii, spacing } from "@/constants/layout";
 import { typography } from "@/constants/typography";
 import { useTheme } from "@/contexts/ThemeContext";
+import { useFormatters } from "@/hooks/useFormatters";
 import type { DateTimePickerProps } from "@/services/dateTimePicker/types";
-import { formatClockTime, TIME_ZONE } from "@/utils/tiraneTime";
+import { formatClockTime, getDayOffset, resolveClockTime } from "@/utils/tiraneTime";
+
+const DAY_COUNT = 60;
 
 export function PreviewDateTimePicker(props: DateTimePickerProps): ReactNode {
-  return props.renderSheet(<BrowserInputs {...props} />);
+  return props.renderSheet(<BrowserSelects {...props} />);
 }
 
-function formatIsoDate(instant: Date): string {
-  return formatInTimeZone(instant, TIME_ZONE, "yyyy-MM-dd");
+function formatTwoDigits(value: number): string {
+  return String(value).padStart(2, "0");
 }
 
-function BrowserInputs({ label, mode, value, minimumDate, scheme, onChange }: DateTimePickerProps): ReactNode {
-  const { colors } = useTheme();
-  const date = formatIsoDate(value);
-  const clockTime = formatClockTime(value);
-  const inputStyle = {
-    padding: spacing.lg,
-    border: 0,
-    borderRadius: radii.card,
-    fontFamily: typography.heading.fontFamily,
-    color: colors.text,
-    background: colors.field,
-    colorScheme: scheme,
-  };
+// Selects, because a time input follows the browser's locale and may show a 12-hour clock.
+function BrowserSelects({ label, mode, value, minimumDate = value, onChange }: DateTimePickerProps): ReactNode {
+  const { formatDay } = useFormatters();
+  const [hour = 0, minute = 0] = formatClockTime(value).split(":").map(Number);
+  const parts = { day: getDayOffset(value, minimumDate), hour, minute };
 
-  function reportChange(nextDate: string, nextClockTime: string): void {
-    const nextValue = fromZonedTime(`${nextDate}T${nextClockTime}`, TIME_ZONE);
-    // An incomplete input has an empty value.
-    if (nextDate && nextClockTime && !Number.isNaN(nextValue.getTime())) onChange(nextValue);
+  function renderSelect(name: keyof typeof parts, optionCount: number, formatOption = formatTwoDigits): ReactNode {
+    return (
+      <Select
+        label={`${label}: ${name}`}
+        options={Array.from({ length: optionCount }, (_, index) => formatOption(index))}
+        selectedIndex={parts[name]}
+        onChange={(index) => {
+          const next = { ...parts, [name]: index };
+          onChange(
+            resolveClockTime(minimumDate, `${formatTwoDigits(next.hour)}:${formatTwoDigits(next.minute)}`, next.day),
+          );
+        }}
+      />
+    );
   }
 
   return (
-    <>
-      {mode === "datetime" && (
-        <input
-          type="date"
-          aria-label={label}
-          defaultValue={date}
-          min={minimumDate && formatIsoDate(minimumDate)}
-          onChange={(event) => reportChange(event.target.value, clockTime)}
-          style={{ ...inputStyle, fontSize: typography.heading.fontSize }}
-        />
-      )}
-      <input
-        type="time"
-        aria-label={label}
-        defaultValue={clockTime}
-        onChange={(event) => reportChange(date, event.target.value)}
-        style={{ ...inputStyle, fontSize: typography.display.fontSize }}
-      />
-    </>
+    <div style={{ display: "flex", gap: spacing.sm }}>
+      {mode === "datetime" &&
+        renderSelect("day", DAY_COUNT, (day) => formatDay(resolveClockTime(minimumDate, "12:00", day)))}
+      {renderSelect("hour", 24)}
+      {renderSelect("minute", 60)}
+    </div>
+  );
+}
+
+interface SelectProps {
+  label: string;
+  options: string[];
+  selectedIndex: number;
+  onChange: (index: number) => void;
+}
+
+function Select({ label, options, selectedIndex, onChange }: SelectProps): ReactNode {
+  const { colors, scheme } = useTheme();
+  return (
+    <select
+      aria-label={label}
+      value={selectedIndex}
+      onChange={(event) => onChange(event.target.selectedIndex)}
+      style={{
+        flexGrow: 1,
+        padding: `${spacing.lg}px ${spacing.xs}px`,
+        border: 0,
+        borderRadius: radii.card,
+        fontFamily: typography.heading.fontFamily,
+        fontSize: typography.title.fontSize,
+        textAlign: "center",
+        appearance: "none",
+        color: colors.text,
+        background: colors.field,
+        colorScheme: scheme,
+      }}
+    >
+      {options.map((option, index) => (
+        <option key={option} value={index}>
+          {option}
+        </option>
+      ))}
+    </select>
   );
 }

@@ -81,7 +81,7 @@ test("first menu", async ({ page, api, openApp, t, capture }) => {
   await getButton(page, t("menuEditor.scan")).waitFor();
   await capture("menu-editor-longest");
 
-  await page.getByRole("button", { name: t("menuEditor.section.edit", { section: "Gatime" }) }).click();
+  await page.getByRole("button", { name: t("menuEditor.section.edit", { section: "Gatime tradicionale" }) }).click();
   await capture("menu-editor-edit-section");
   await getButton(page, t("menuEditor.section.delete")).click();
   await capture("menu-editor-delete-section-confirmation");

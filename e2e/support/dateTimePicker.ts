@@ -1,7 +1,9 @@
 /** Confirms `clockTime` ("HH:mm") in the preview's open picker. */
 export async function pickClockTime(page, t, clockTime) {
-  const timeInput = page.locator("input[type=time]");
-  await timeInput.fill(clockTime);
+  const [hour, minute] = clockTime.split(":");
+  const minuteSelect = page.getByRole("combobox", { name: /minute$/ });
+  await page.getByRole("combobox", { name: /hour$/ }).selectOption({ label: hour });
+  await minuteSelect.selectOption({ label: minute });
   await page.getByRole("button", { name: t("common.done"), exact: true }).click();
-  await timeInput.waitFor({ state: "detached" });
+  await minuteSelect.waitFor({ state: "detached" });
 }

@@ -4,9 +4,25 @@ import { test as base, expect } from "./test";
 
 const SHEET_ANIMATION_MS = 700;
 
+/** Imitates the phone's text size setting. The preview writes each text's size as an inline style. */
+function scaleText(scale) {
+  const styleSheet = new CSSStyleSheet();
+  for (let size = 11; size <= 40; size += 1) {
+    for (const property of ["font-size", "line-height"]) {
+      styleSheet.insertRule(
+        `[style*="NotoSans"][style*="${property}: ${size}px"] { ${property}: ${size * scale}px !important }`,
+      );
+    }
+  }
+  document.adoptedStyleSheets = [styleSheet];
+}
+
 export const test = base.extend({
-  // A phone has its assets in the bundle, so they must load offline too.
-  page: async ({ page }, provide) => {
+  textScale: [1, { option: true }],
+
+  page: async ({ page, textScale }, provide) => {
+    if (textScale !== 1) await page.addInitScript(scaleText, textScale);
+    // A phone has its assets in the bundle, so they must load offline too.
     await page.route(/\/assets\b/, async (route) => route.fulfill({ response: await route.fetch() }));
     await provide(page);
     await page.unrouteAll({ behavior: "ignoreErrors" });
