@@ -10,14 +10,14 @@ import { i18n } from "@/i18n";
 import type { Services } from "@/services/types";
 
 import { consoleCrashReporter } from "../consoleCrashReporter";
-import { FakePushBanner } from "../push/FakePushBanner";
-import { createFakePushService } from "../push/fakePushService";
 import { apiUrl } from "./apiUrl";
 import { localTokenStorage } from "./localTokenStorage";
+import { createFakePushService } from "../push/fakePushService";
 import { PreviewMapView } from "./map/PreviewMapView";
 import { openPreviewUploadFile } from "./openPreviewUploadFile";
 import { PreviewDateTimePicker } from "./PreviewDateTimePicker";
 import { SideNote } from "./SideNote";
+import { FakePushBanner } from "../push/FakePushBanner";
 
 const PHONE_WIDTH = 390;
 const MIN_WIDE_WINDOW_WIDTH = 720;
