@@ -56,7 +56,7 @@ describe("access", () => {
     await completeSignIn(buildUser({ id: "user-2" }));
 
     await screen.findByText(WELCOME);
-    expect(screen.queryByText(/private/)).toBeNull();
+    expect(screen.queryByText(/private/)).not.toBeOnTheScreen();
   });
 
   it.each([

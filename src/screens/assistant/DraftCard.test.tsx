@@ -42,7 +42,7 @@ it.each([
   await pressControl(action);
 
   expect(await screen.findByText(expectedState)).toBeOnTheScreen();
-  expect(screen.queryByRole("button", { name: "Confirm" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Confirm" })).not.toBeOnTheScreen();
 });
 
 it.each([

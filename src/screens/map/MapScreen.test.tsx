@@ -28,7 +28,7 @@ async function pressButton(name) {
 async function openMap(pins = [PIN]) {
   mockMapPins(pins);
   await renderApp({ route: ["Map"] });
-  await waitFor(() => expect(screen.queryByText("Looking for restaurants…")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Looking for restaurants…")).not.toBeOnTheScreen());
 }
 
 /** Goes offline first, so that only the clock can end an offer. */
@@ -65,7 +65,7 @@ describe("pins", () => {
     await resumeOfflineAfter(11);
 
     expect(await findButton(expectedLabel)).toBeOnTheScreen();
-    expect(screen.queryByText("−30%")).toBeNull();
+    expect(screen.queryByText("−30%")).not.toBeOnTheScreen();
   });
 
   it("loads the pins of a new area with one request", async () => {
@@ -177,7 +177,7 @@ describe("sheet", () => {
 
     fireEvent.press(screen.getByTestId("map"));
 
-    expect(screen.queryByTestId("map-sheet")).toBeNull();
+    expect(screen.queryByTestId("map-sheet")).not.toBeOnTheScreen();
   });
 
   it("closes on Android's back button, and consumes the press", async () => {
@@ -188,7 +188,7 @@ describe("sheet", () => {
 
     await act(async () => handleBackPress());
 
-    expect(screen.queryByTestId("map-sheet")).toBeNull();
+    expect(screen.queryByTestId("map-sheet")).not.toBeOnTheScreen();
     expect(handleBackPress).toHaveReturnedWith(true);
   });
 
@@ -218,7 +218,7 @@ describe("camera", () => {
 
     await openMap();
 
-    expect(screen.queryByRole("button", { name: "My location" })).toBeNull();
+    expect(screen.queryByRole("button", { name: "My location" })).not.toBeOnTheScreen();
     expect(screen.getByTestId("map")).toHaveProp("showsUserLocation", false);
   });
 

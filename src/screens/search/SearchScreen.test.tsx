@@ -83,7 +83,7 @@ describe("dish results", () => {
 
     await loadResults();
 
-    expect(screen.queryByText("Pica Vatra")).toBeNull();
+    expect(screen.queryByText("Pica Vatra")).not.toBeOnTheScreen();
   });
 
   it("shows the same search on the map", async () => {
@@ -142,7 +142,7 @@ describe("filters", () => {
 
     await pressControl("radio", "Daily");
 
-    expect(screen.queryByText("Pica Diavola")).toBeNull();
+    expect(screen.queryByText("Pica Diavola")).not.toBeOnTheScreen();
   });
 
   it("restores Home's radius and clears the rest on Reset", async () => {

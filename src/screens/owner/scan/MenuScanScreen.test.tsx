@@ -47,7 +47,7 @@ describe("choosing a photo", () => {
     await renderScan();
 
     await screen.findByRole("button", { name: "Open settings" });
-    expect(screen.queryByRole("button", { name: "Take a photo" })).toBeNull();
+    expect(screen.queryByRole("button", { name: "Take a photo" })).not.toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Choose from gallery" })).toBeEnabled();
   });
 
@@ -151,7 +151,7 @@ describe("scanning", () => {
     await scanPhoto();
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-    expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+    expect(screen.queryByRole("button", { name: "Retry" })).not.toBeOnTheScreen();
   });
 });
 
