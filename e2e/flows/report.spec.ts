@@ -14,7 +14,7 @@ async function signInToBackOffice(adminPage, server, api) {
 
 test("a reported restaurant's offer leaves Home on suspension and returns on reinstatement", async ({
   api,
-  context,
+  browser,
   openApp,
   page,
   server,
@@ -23,7 +23,7 @@ test("a reported restaurant's offer leaves Home on suspension and returns on rei
   await owner.publishOffer(await owner.createRestaurant());
   await openApp({ account: await api.signIn() });
   const offerCard = page.getByRole("button", { name: /Pizza Margherita/ });
-  const adminPage = await context.newPage();
+  const adminPage = await browser.newPage();
 
   await test.step("the diner reports the offer", async () => {
     await offerCard.click();
@@ -50,4 +50,5 @@ test("a reported restaurant's offer leaves Home on suspension and returns on rei
     await adminPage.getByRole("button", { name: "Reinstate restaurant" }).click();
     await expect(offerCard).toBeVisible();
   });
+  await adminPage.close();
 });

@@ -73,6 +73,7 @@ test("offer detail from loading to withdrawal", async ({ api, capture, openApp, 
   await expect(page.getByText(t("offer.phases.upcoming"))).toBeVisible();
   await capture("offer-upcoming");
 
+  await owner.publishOffer({ id: offer.restaurantId }, { title: { sq: "Kalcone", en: "Calzone" } });
   await owner.send("PATCH", `/offers/${offer.id}`, { startsAt: api.addMinutesToNow(-1) });
   await owner.send("POST", `/offers/${offer.id}/withdraw`);
   await expect(page.getByText(t("offer.phases.ended"))).toBeVisible();

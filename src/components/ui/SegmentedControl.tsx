@@ -22,7 +22,8 @@ interface SegmentedControlProps<Value> {
 export function SegmentedControl<Value>({ label, options, value, onChange }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const [trackWidth, setTrackWidth] = useState(0);
-  const [contentWidth, setContentWidth] = useState(0);
+  const [segmentWidths, setSegmentWidths] = useState<Record<number, number>>({});
+  const contentWidth = Object.values(segmentWidths).reduce((sum, width) => sum + width, TRACK_PADDING);
 
   if (trackWidth > 0 && contentWidth > trackWidth) {
     return (
@@ -56,7 +57,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Seg
           hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
           onPress={() => onChange(option.value)}
           onLayout={({ nativeEvent: { layout } }) => {
-            if (index === options.length - 1) setContentWidth(layout.x + layout.width);
+            setSegmentWidths((widths) => ({ ...widths, [index]: layout.width }));
           }}
           style={[styles.segment, option.value === value && styles.selected]}
         >

@@ -33,7 +33,7 @@ export const assistant: typeof en = {
   editMessage: "Ndrysho mesazhin",
   clear: {
     action: "Fshi historikun",
-    title: "Ta fshish këtë bisedë?",
+    title: "Ta fshijmë këtë bisedë?",
     message:
       "Mesazhet dhe draftet e pakonfirmuara fshihen përgjithmonë. Ato që ke ruajtur ose publikuar mbeten. Një përgjigje që ke raportuar ruhet derisa ta shqyrtojmë.",
     confirm: "Fshi bisedën",

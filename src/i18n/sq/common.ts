@@ -28,7 +28,7 @@ export const common: typeof en = {
   ended: "Ka mbaruar",
   kilometres: "{{radius}} km",
   widenRadius: "Zgjero në {{radius}} km",
-  searchPlaceholder: "Kërko gatim ose restorant",
+  searchPlaceholder: "Gatim ose restorant",
   languages: { sq: "Shqip", en: "English" },
   offerTypes: { daily: "Ditore", last_minute: "Në minutën e fundit" },
   weekdays: {

@@ -4,7 +4,7 @@ export const dashboard: typeof en = {
   title: "Restorantet e mia",
   newOffer: "Ofertë e re",
   homeCard: {
-    live: "Ofertat dhe menuja",
+    live: "Ofertat e tua",
     draft: "I fshehur nga klientët",
     suspended: "I pezulluar",
     missing: "Pastaj publiko ofertën e parë",

@@ -11,7 +11,7 @@ export const offerEditor: typeof en = {
   type: "Lloji i ofertës",
   title: "Titulli",
   description: "Përshkrimi (me dëshirë)",
-  optional: "Me dëshirë",
+  optional: "Nëse ka",
   originalPrice: "Çmimi i zakonshëm",
   offerPrice: "Çmimi i ofertës",
   menuItem: {

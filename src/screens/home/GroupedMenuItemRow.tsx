@@ -38,8 +38,8 @@ export function GroupedMenuItemRow({ menuItem, startsGroup }: GroupedMenuItemRow
         onPress={() => navigation.navigate("RestaurantDetail", { restaurantId, menuItemId: menuItem.id })}
         style={styles.menuItem}
       >
-        <View style={styles.details}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+        <View style={[styles.details, !photoKey && styles.textOnly]}>
+          <Text variant="bodyStrong" numberOfLines={2} style={!photoKey && styles.details}>
             {localizeText(menuItem.name)}
           </Text>
           <PriceTag priceLek={menuItem.priceLek} />
@@ -68,4 +68,5 @@ const useStyles = createStylesHook((colors) => ({
     paddingVertical: spacing.sm,
   },
   details: { flex: 1 },
+  textOnly: { flexDirection: "row", alignItems: "center", gap: spacing.md },
 }));

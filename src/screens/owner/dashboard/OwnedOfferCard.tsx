@@ -101,7 +101,7 @@ function QuantityStatus({ offer, hasEnded }: { offer: OwnedOffer; hasEnded: bool
   const { quantity, initialQuantity } = offer;
   if (quantity !== null && !hasEnded) {
     return (
-      <Text variant="heading" aria-live="polite">
+      <Text variant="label" aria-live="polite">
         {t("common.quantityLeft", { count: quantity })}
       </Text>
     );
