@@ -2,7 +2,7 @@ import { AxeBuilder } from "@axe-core/playwright";
 
 import { test as base, expect } from "./test";
 
-const SHEET_ANIMATION_MS = 700;
+const ANIMATION_MS = 700;
 
 /** Imitates the phone's text size setting. The preview writes each text's size as an inline style. */
 function scaleText(scale) {
@@ -15,6 +15,16 @@ function scaleText(scale) {
     }
   }
   document.adoptedStyleSheets = [styleSheet];
+}
+
+async function listAccessibilityProblems(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(["wcag2a", "wcag2aa"])
+    // These two rules concern a web page with a keyboard, not a phone app.
+    .disableRules(["meta-viewport", "scrollable-region-focusable"])
+    .analyze();
+  return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
 }
 
 export const test = base.extend({
@@ -31,19 +41,16 @@ export const test = base.extend({
   /** Saves the screen as screenshots/<variant>/<name>.png, and checks it with axe. */
   capture: ({ page }, provide, testInfo) =>
     provide(async (name) => {
-      await page.waitForTimeout(SHEET_ANIMATION_MS);
+      await page.waitForTimeout(ANIMATION_MS);
       const variant = testInfo.project.name.replace("gallery-", "");
       await page.screenshot({ path: `screenshots/${variant}/${name}.png`, animations: "disabled" });
 
-      const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .withTags(["wcag2a", "wcag2aa"])
-        // These two rules concern a web page with a keyboard, not a phone app.
-        .disableRules(["meta-viewport", "scrollable-region-focusable"])
-        .analyze();
-      const problems = violations.flatMap(({ id, nodes }) =>
-        nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
-      );
+      let problems = await listAccessibilityProblems(page);
+      // A toast that is fading out has a low contrast for a moment.
+      if (problems.length > 0) {
+        await page.waitForTimeout(ANIMATION_MS);
+        problems = await listAccessibilityProblems(page);
+      }
       expect.soft(problems, `Accessibility of ${name}`).toEqual([]);
     }),
 });
