@@ -1,4 +1,4 @@
-// Microsoft's Fluent 3D emoji (MIT), imported one by one so that only these are bundled.
+// The images are Microsoft's Fluent 3D emoji (MIT). Per-file imports keep the rest of the set out of the bundle.
 import globe from "@lobehub/fluent-emoji-3d/assets/1f30d.webp";
 import fastFood from "@lobehub/fluent-emoji-3d/assets/1f354.webp";
 import pizza from "@lobehub/fluent-emoji-3d/assets/1f355.webp";

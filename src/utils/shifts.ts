@@ -2,7 +2,7 @@ import type { Schemas } from "@/api/types";
 
 /** No entry at all means unknown hours. A day without shifts is closed. */
 export type Hours = Schemas["RestaurantRead"]["hours"];
-/** `[open, close]` as "HH:mm". A close at or before the open is on the next day. */
+/** `[open, close]` as "HH:mm". The shift runs overnight unless close is later than open. */
 export type Shift = string[];
 
 export const WEEKDAYS = ["0", "1", "2", "3", "4", "5", "6"] as const;

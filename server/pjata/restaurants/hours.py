@@ -14,7 +14,7 @@ MINUTES_PER_WEEK = 7 * MINUTES_PER_DAY
 
 Weekday = Literal["0", "1", "2", "3", "4", "5", "6"]
 ClockTime = Annotated[str, StringConstraints(pattern=r"^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$")]
-# [open, close]. A close at or before the open is on the next day.
+# [open, close]. The shift runs overnight unless close is later than open.
 Shift = Annotated[list[ClockTime], Field(min_length=2, max_length=2)]
 DayShifts = Annotated[list[Shift], Field(max_length=2)]
 # A day without shifts is closed. A week without shifts means that the hours are unknown.
