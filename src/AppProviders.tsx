@@ -6,7 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { clearPrivateDataOnSignOut, createQueryClient } from "@/api/queryClient";
-import { queryPersistOptions } from "@/api/queryPersistence";
+import { createPersistOptions } from "@/api/queryPersistence";
 import { ServicesContext } from "@/contexts/ServicesContext";
 import { ThemeProvider } from "@/contexts/ThemeContext";
 import { i18n } from "@/i18n";
@@ -14,6 +14,7 @@ import type { Services } from "@/services/types";
 
 export function AppProviders({ services, children }: { services: Services; children: ReactNode }): ReactNode {
   const [queryClient] = useState(() => createQueryClient(services.crashReporter));
+  const [persistOptions] = useState(createPersistOptions);
   useEffect(() => clearPrivateDataOnSignOut(queryClient), [queryClient]);
 
   return (
@@ -21,7 +22,7 @@ export function AppProviders({ services, children }: { services: Services; child
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={services}>
-            <PersistQueryClientProvider client={queryClient} persistOptions={queryPersistOptions}>
+            <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
               <I18nextProvider i18n={i18n}>
                 <ThemeProvider>{children}</ThemeProvider>
               </I18nextProvider>

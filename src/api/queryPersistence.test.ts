@@ -3,7 +3,7 @@ import { persistQueryClientRestore, persistQueryClientSave } from "@tanstack/rea
 
 import { ApiError } from "./errors";
 import { createQueryClient, queryScopes } from "./queryClient";
-import { queryPersistOptions } from "./queryPersistence";
+import { createPersistOptions } from "./queryPersistence";
 
 const OFFERS_KEY = [...queryScopes.discovery, "offers"];
 const HOUR_MS = 60 * 60_000;
@@ -16,11 +16,9 @@ beforeEach(() => {
 });
 
 async function saveAndRestore() {
-  const saving = persistQueryClientSave({ queryClient, ...queryPersistOptions });
-  await jest.advanceTimersByTimeAsync(2000);
-  await saving;
+  await persistQueryClientSave({ queryClient, ...createPersistOptions() });
   const restoredClient = createQueryClient();
-  await persistQueryClientRestore({ queryClient: restoredClient, ...queryPersistOptions });
+  await persistQueryClientRestore({ queryClient: restoredClient, ...createPersistOptions() });
   return restoredClient;
 }
 

@@ -67,17 +67,19 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
-export const queryPersistOptions: Omit<PersistQueryClientOptions, "queryClient"> = {
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: "pjata.queries", serialize: serializeCache }),
-  buster: CACHE_VERSION,
-  maxAge: OFFLINE_CACHE_TIME_MS,
-  hydrateOptions: { defaultOptions: { queries: { gcTime: OFFLINE_CACHE_TIME_MS } } },
-  dehydrateOptions: {
-    shouldDehydrateQuery: (query) =>
-      matchQuery({ queryKey: queryScopes.public }, query) &&
-      !hasSearchText(query.queryKey) &&
-      query.state.data !== undefined &&
-      Date.now() - query.state.dataUpdatedAt < OFFLINE_CACHE_TIME_MS &&
-      !hasErrorCode(query.state.error, "not_found"),
-  },
-};
+export function createPersistOptions(): Omit<PersistQueryClientOptions, "queryClient"> {
+  return {
+    persister: createAsyncStoragePersister({ storage: AsyncStorage, key: "pjata.queries", serialize: serializeCache }),
+    buster: CACHE_VERSION,
+    maxAge: OFFLINE_CACHE_TIME_MS,
+    hydrateOptions: { defaultOptions: { queries: { gcTime: OFFLINE_CACHE_TIME_MS } } },
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) =>
+        matchQuery({ queryKey: queryScopes.public }, query) &&
+        !hasSearchText(query.queryKey) &&
+        query.state.data !== undefined &&
+        Date.now() - query.state.dataUpdatedAt < OFFLINE_CACHE_TIME_MS &&
+        !hasErrorCode(query.state.error, "not_found"),
+    },
+  };
+}

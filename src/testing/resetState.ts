@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { notifyManager, onlineManager, timeoutManager } from "@tanstack/react-query";
+import { notifyManager, onlineManager } from "@tanstack/react-query";
 import { act, configure } from "@testing-library/react-native";
 
 import { useAuthStore } from "@/stores/authStore";
@@ -15,6 +15,7 @@ import { synchronizeClock } from "@/utils/clock";
 import { resetApiMock } from "./apiMock";
 import { NOW } from "./factories";
 import { resetPhotoMock } from "./photoMock";
+import { clearQueryTimers } from "./queryTimers";
 
 const STORES = [
   useAuthStore,
@@ -29,15 +30,9 @@ const STORES = [
 
 configure({ asyncUtilTimeout: 20_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
-// Cache expiry timers would keep the Jest process alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delay) => setInterval(callback, delay),
-  clearInterval: (timer) => clearInterval(timer),
-});
 
 beforeEach(async () => {
+  clearQueryTimers();
   for (const store of STORES) store.setState(store.getInitialState(), true);
   await AsyncStorage.clear();
   onlineManager.setOnline(true);
