@@ -27,7 +27,6 @@ import { cursorPaging, flattenPages, queryScopes } from "@/api/queryClient";
 
 const OFFERS_KEY = [...queryScopes.owner, "offers"];
 const LISTS_KEY = [...OFFERS_KEY, "list"];
-const SALE_MUTATION_KEY = ["recordSale"];
 
 /** Lists the offers in every state, latest first, when `state` is omitted. */
 export function useOwnedOffersQuery(restaurantId: string, state?: OfferState): UseInfiniteQueryResult<OwnedOffer[]> {
@@ -91,7 +90,7 @@ export function useRecordSaleMutation(): UseMutationResult<OwnedOffer, Error, Of
   }
 
   return useMutation({
-    mutationKey: SALE_MUTATION_KEY,
+    mutationKey: LISTS_KEY,
     mutationFn: recordSale,
     onMutate: async ({ offerId }) => {
       await queryClient.cancelQueries({ queryKey: LISTS_KEY });
@@ -99,7 +98,7 @@ export function useRecordSaleMutation(): UseMutationResult<OwnedOffer, Error, Of
     },
     onError: (_error, { offerId }) => adjustQuantity(offerId, 1),
     onSettled: () => {
-      const isLastPendingSale = queryClient.isMutating({ mutationKey: SALE_MUTATION_KEY }) === 1;
+      const isLastPendingSale = queryClient.isMutating({ mutationKey: LISTS_KEY }) === 1;
       if (isLastPendingSale) void invalidateOffers(queryClient);
     },
   });

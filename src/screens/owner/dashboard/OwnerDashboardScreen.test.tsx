@@ -2,7 +2,9 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
 import { apiMock, listRequestBodies } from "@/testing/apiMock";
+import { deferReply } from "@/testing/deferReply";
 import { addMinutesToNow, buildErrorResponse, buildOffer, buildRestaurant, buildUser } from "@/testing/factories";
+import { FakeWebSocket } from "@/testing/FakeWebSocket";
 import { pressControl } from "@/testing/interactions";
 import { mockOwnerReads } from "@/testing/ownerApiMock";
 import { renderApp, setOnline } from "@/testing/renderApp";
@@ -114,6 +116,19 @@ describe("recording a sale", () => {
 
     expect(await screen.findByText("2 left")).toBeOnTheScreen();
     expect(new Set(listRequestBodies("post", SALES_URL).map(({ id }) => id)).size).toBe(2);
+  });
+
+  it("keeps a pending sale in the quantity when a live event arrives", async () => {
+    deferReply(apiMock.onPost(SALES_URL));
+    await renderDashboard({ offers: [buildOffer({ id: "offer-1", quantity: 2 })] });
+    await pressControl(/^Sold one/);
+    await screen.findByText("1 left");
+    apiMock.onGet("/me/restaurants").reply(200, [buildRestaurant({ name: "Oda e Re" })]);
+
+    act(() => FakeWebSocket.getLatest().emitMessage({ type: "restaurant_changed" }));
+
+    await screen.findByText("Oda e Re");
+    expect(screen.getByText("1 left")).toBeOnTheScreen();
   });
 
   it("retries with the same id after a timeout", async () => {
