@@ -118,6 +118,47 @@ describe("publishing", () => {
   });
 });
 
+describe("linking another menu item to a copied offer", () => {
+  beforeEach(async () => {
+    const menuItems = [buildMenuItem(), buildMenuItem({ name: { sq: "Tavë kosi", en: "Baked lamb" }, priceLek: 900 })];
+    const description = { sq: "Me borzilok", en: "With basil" };
+    const template = { ...TEMPLATE, menuItemId: menuItems[0].id, photoKey: "pizza-photo", description };
+    await renderEditor({}, { menuItems, offers: [template] });
+    await pressControl(/Pizza Margherita/, "radio");
+  });
+
+  async function linkOtherMenuItem() {
+    await pressControl(/^Margherita/);
+    await pressControl(/Baked lamb/);
+  }
+
+  it("drops the copied photo and description", async () => {
+    await linkOtherMenuItem();
+
+    expect(await publishOffer()).toMatchObject({ photoKey: null, description: { sq: "", en: "" } });
+  });
+
+  it("keeps a description that the owner typed", async () => {
+    await fillInput(/^Description.*, Shqip$/, "Me kos");
+    await fillInput(/^Description.*, English$/, "With yoghurt");
+
+    await linkOtherMenuItem();
+
+    expect(await publishOffer()).toMatchObject({ description: { sq: "Me kos", en: "With yoghurt" } });
+  });
+});
+
+it.each([
+  [60, "Ends: Today, 13:00"],
+  [-15, "Ends: Today, 12:30"],
+])("opens a last-minute draft from 45 minutes ago to minute %d with %s", async (endMinutes, expectedLabel) => {
+  const times = { startsAt: addMinutesToNow(-45), endsAt: addMinutesToNow(endMinutes) };
+
+  await renderSavedOffer({ status: "draft", type: "last_minute", ...times });
+
+  expect(screen.getByRole("button", { name: expectedLabel })).toBeOnTheScreen();
+});
+
 describe("discount", () => {
   it("is shown while typing", async () => {
     await renderEditor({ template: TEMPLATE });

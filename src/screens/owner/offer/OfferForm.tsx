@@ -22,6 +22,7 @@ import { MenuItemField } from "./MenuItemField";
 import {
   buildInitialValues,
   buildTemplateValues,
+  linkMenuItem,
   type OfferFormValues,
   type OfferSource,
   parseFormValues,
@@ -65,9 +66,11 @@ export function OfferForm({ title, restaurant, source }: OfferFormProps): ReactN
     form.reset({ ...form.state.values, ...changes }, { keepDefaultValues: true });
   }
 
-  function linkMenuItem(item: OwnedMenuItem | null): void {
+  function changeMenuItem(item: OwnedMenuItem | null): void {
     if (!item) return setValues({ menuItemId: null });
-    setValues({ menuItemId: item.id, title: item.name, originalPriceLek: String(item.priceLek) });
+    // The first link of a saved offer names the dish that it already describes.
+    const initialDishValues = source.template || defaultValues.menuItemId ? defaultValues : null;
+    setValues(linkMenuItem(values, item, appliedTemplate?.values ?? initialDishValues));
     offerPriceRef.current?.focus();
   }
 
@@ -116,7 +119,7 @@ export function OfferForm({ title, restaurant, source }: OfferFormProps): ReactN
         value={values.type}
         onChange={(type) => setValues(changeScheduleType(values, type))}
       />
-      <MenuItemField restaurant={restaurant} menuItems={menuItems} value={menuItem} onChange={linkMenuItem} />
+      <MenuItemField restaurant={restaurant} menuItems={menuItems} value={menuItem} onChange={changeMenuItem} />
       <form.AppField name="title">
         {(field) => <field.LocalizedTextField label={t("offerEditor.title")} />}
       </form.AppField>

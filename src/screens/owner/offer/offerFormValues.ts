@@ -1,3 +1,6 @@
+import { evaluate as isDeepEqual } from "@tanstack/react-form";
+
+import type { OwnedMenuItem } from "@/api/ownedMenu";
 import type { OwnedOffer } from "@/api/ownedOffers";
 import type { Schemas } from "@/api/types";
 import { EMPTY_TEXT } from "@/utils/localizedText";
@@ -70,6 +73,12 @@ export function buildTemplateValues(offer: OwnedOffer, now: Date): OfferFormValu
   return { ...buildFormValues({ ...offer, quantity: offer.initialQuantity }), ...restartSchedule(offer, now) };
 }
 
+/** A draft whose start has passed starts now. It keeps its end unless that has passed too. */
+function buildSavedOfferValues(offer: OwnedOffer, now: Date): OfferFormValues {
+  if (offer.status !== "draft" || new Date(offer.startsAt) > now) return buildFormValues(offer);
+  return new Date(offer.endsAt) > now ? { ...buildFormValues(offer), startsAt: null } : buildTemplateValues(offer, now);
+}
+
 function buildAssistantValues(payload: Schemas["OfferDraftPayload"], now: Date): OfferFormValues {
   return {
     ...buildFormValues({ ...EMPTY_VALUES, ...payload, startsAt: now.toISOString() }),
@@ -82,12 +91,28 @@ export function buildInitialValues(
   { offer, template, draft, isDailyDish = false }: OfferSource,
   now: Date,
 ): OfferFormValues {
-  if (offer) {
-    const isOverdueDraft = offer.status === "draft" && new Date(offer.startsAt) <= now;
-    return isOverdueDraft ? buildTemplateValues(offer, now) : buildFormValues(offer);
-  }
+  if (offer) return buildSavedOfferValues(offer, now);
   if (template) return buildTemplateValues(template, now);
   return draft ? buildAssistantValues(draft.payload, now) : { ...EMPTY_VALUES, isDailyDish };
+}
+
+/** Links `item`, and drops the photo and the description that `values` inherited from an offer for another dish. */
+export function linkMenuItem(
+  values: OfferFormValues,
+  item: OwnedMenuItem,
+  inheritedValues: OfferFormValues | null,
+): OfferFormValues {
+  const isOtherDish = inheritedValues !== null && inheritedValues.menuItemId !== item.id;
+  const isOutdated = (field: "photoKey" | "description"): boolean =>
+    isOtherDish && isDeepEqual(values[field], inheritedValues[field]);
+  return {
+    ...values,
+    menuItemId: item.id,
+    title: item.name,
+    originalPriceLek: String(item.priceLek),
+    photoKey: isOutdated("photoKey") ? null : values.photoKey,
+    description: isOutdated("description") ? EMPTY_TEXT : values.description,
+  };
 }
 
 /** Returns null for blank `text`, and NaN for text that is not a whole number. */
