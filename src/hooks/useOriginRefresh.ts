@@ -1,6 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 import { useEffect } from "react";
 
+import { checkServerReachable } from "@/api/health";
 import { readPosition } from "@/services/location/deviceLocation";
 import { setDeviceOrigin, useLocationStore } from "@/stores/locationStore";
 import { hasMoved } from "@/utils/movement";
@@ -8,7 +9,6 @@ import { hasMoved } from "@/utils/movement";
 import { useIsForeground } from "./useIsForeground";
 import { useIsOnline } from "./useIsOnline";
 
-// Offline, the origin stays where the cached lists were loaded, because it is part of their query keys.
 function shouldFollowDevice(): boolean {
   return useLocationStore.getState().locationSource === "device" && onlineManager.isOnline();
 }
@@ -17,8 +17,9 @@ function shouldFollowDevice(): boolean {
 export async function refreshOrigin(): Promise<void> {
   if (!shouldFollowDevice()) return;
   const result = await readPosition();
-  if (result.status !== "found" || !shouldFollowDevice()) return;
-  if (hasMoved(useLocationStore.getState().origin, result.coordinates)) setDeviceOrigin(result.coordinates);
+  if (result.status !== "found" || !hasMoved(useLocationStore.getState().origin, result.coordinates)) return;
+  // The origin is part of the cached lists' query keys, so it moves only when new lists can load.
+  if ((await checkServerReachable()) && shouldFollowDevice()) setDeviceOrigin(result.coordinates);
 }
 
 /** Refreshes the origin at start, on each return to the app and when the connection returns. */

@@ -9,6 +9,7 @@ export const apiMock = new MockAdapter(httpClient);
 
 export function resetApiMock() {
   apiMock.reset();
+  apiMock.onGet("/health").reply(200, { status: "ok" });
   apiMock.onGet("/categories").reply(200, [PIZZA, GRILL]);
   apiMock.onGet("/geocode/reverse").reply(200, { label: "Blloku, Tiranë", address: null, isOutsideCoverage: false });
   apiMock.onGet("/follows").reply(200, { restaurants: [], categories: [] });

@@ -205,6 +205,17 @@ describe("a return to the app", () => {
     expect(listFeedRequests().map(({ params }) => params)).toMatchObject(expectedOrigins);
   });
 
+  it("keeps the loaded offers after a move when the connection has no internet", async () => {
+    await renderFeed();
+    apiMock.reset();
+    apiMock.onGet().timeout();
+    mockDevicePosition(DURRES);
+
+    await returnToApp();
+
+    expect(screen.getByText("Pizza Margherita")).toBeOnTheScreen();
+  });
+
   it("keeps a chosen city", async () => {
     await renderFeed();
     await act(async () => setLocalityOrigin("Durrës", DURRES));
