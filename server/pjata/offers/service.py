@@ -135,6 +135,9 @@ async def publish_current_values(session: AsyncSession, offer: Offer, now: datet
         await clear_previous_daily_dish(session, offer, now)
     was_active = offer.status == OfferStatus.ACTIVE
     offer.status = OfferStatus.ACTIVE if offer.starts_at <= now else OfferStatus.SCHEDULED
+    if offer.status == OfferStatus.SCHEDULED:
+        # An active offer that was postponed notifies again when it starts.
+        offer.notified_at = None
     if was_active:
         await emit_offer_event(session, LiveEventType.OFFER_CHANGED, offer)
     elif offer.status == OfferStatus.ACTIVE:

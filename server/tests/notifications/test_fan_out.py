@@ -163,3 +163,20 @@ async def test_daily_limits_reset_at_midnight_in_tirane(
     await create_notified_offer(restaurants[0])
 
     assert len(await list_notified_user_ids()) == expected_count
+
+
+@pytest.mark.parametrize(("delay", "expected_count"), [(timedelta(hours=1), 1), (timedelta(days=1), 2)])
+@pytest.mark.usefixtures("follower")
+async def test_postponed_offer_notifies_again_only_on_another_day(
+    restaurant, create_notified_offer, owner_client, context, clock, list_notified_user_ids, delay, expected_count
+):
+    offer = await create_notified_offer(restaurant)
+    starts_at = clock.get_time() + delay
+    changes = {"startsAt": starts_at.isoformat(), "endsAt": (starts_at + timedelta(hours=2)).isoformat()}
+    (await owner_client.patch(f"/offers/{offer.id}", json=changes)).raise_for_status()
+
+    clock.set_time(starts_at)
+    await transition_due_offers(context)
+    await notify_followers(context)
+
+    assert len(await list_notified_user_ids()) == expected_count
