@@ -27,6 +27,7 @@ export async function startServer() {
   const env = {
     ...process.env,
     DATABASE_URL: databaseUrl.href,
+    FORCE_STAND_INS: "true",
     API_HOST: "127.0.0.1",
     API_PORT: String(port),
     CLOCK_OFFSET_SECONDS: String(clockOffsetMs / 1000),

@@ -33,9 +33,18 @@ class DevSettings(Settings):
 
     api_host: str = "0.0.0.0"
     api_port: int = 8000
+    force_stand_ins: bool = False
     clock_offset_seconds: float = 0
     sample_photo_directory: Path | None = None
     preview_basemap_file: Path | None = None
+
+    @model_validator(mode="after")
+    def clear_service_urls(self) -> Self:
+        """Keep the browser tests away from the real services in a developer's environment or `.env`."""
+        if self.force_stand_ins:
+            self.smtp_url = self.broker_url = self.geocoder_url = self.push_gateway_url = ""
+            self.llm_base_url = self.llm_model = self.llm_vision_model = None
+        return self
 
     @model_validator(mode="after")
     def set_default_broker(self) -> Self:
