@@ -1,5 +1,7 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { NavigationContainer } from "@react-navigation/native";
 import { act, render } from "@testing-library/react-native";
+import { loadAsync } from "expo-font";
 
 import { AppProviders } from "@/AppProviders";
 import { RootLayout } from "@/navigation/RootLayout";
@@ -15,6 +17,7 @@ export async function renderWithProviders(element, services = {}) {
       </AppProviders>
     );
   }
+  await loadAsync(Ionicons.font);
   render(element, { wrapper: Providers });
   // Lets the query cache finish restoring.
   await act(async () => {});

@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 
 import httpx
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from benchmarks.api_process import find_free_port, wait_until_listening
 from pjata.core.database import create_unpooled_engine
@@ -41,7 +41,7 @@ def schedule_offer(client):
     category_id = client.get("/categories").json()[0]["id"]
     restaurant_body = {"name": "Piceri Vatra", "categoryIds": [category_id], "address": "Tiranë", **TIRANA_CENTRE}
     restaurant = client.post("/restaurants", json=restaurant_body).raise_for_status().json()
-    starts_at = datetime.now(UTC) + timedelta(seconds=5)
+    starts_at = datetime.now(UTC) + timedelta(hours=1)
     offer_body = {
         "restaurantId": restaurant["id"],
         "title": {"sq": "Pica", "en": "Pizza"},
@@ -53,6 +53,12 @@ def schedule_offer(client):
     }
     offer = client.post("/offers", json=offer_body).raise_for_status().json()
     return client.post(f"/offers/{offer['id']}/publish").raise_for_status().json()
+
+
+async def set_offer_start_to_now(database_url):
+    """The production processes use the system clock, so the offer moves instead. Its status stays scheduled."""
+    async with create_unpooled_engine(database_url).begin() as connection:
+        await connection.execute(update(Offer).values(starts_at=datetime.now(UTC)))
 
 
 async def wait_for_notified_offer_status(database_url):
@@ -67,8 +73,9 @@ async def wait_for_notified_offer_status(database_url):
 async def test_worker_activates_scheduled_offer(deployed_api, sign_in_as_owner, environment):
     with httpx.Client(base_url=deployed_api.url, timeout=TIMEOUT_SECONDS) as client:
         sign_in_as_owner(client)
-
         offer = schedule_offer(client)
+
+    await set_offer_start_to_now(environment["DATABASE_URL"])
 
     assert offer["status"] == "scheduled"
     assert await wait_for_notified_offer_status(environment["DATABASE_URL"]) == "active"

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { useLocationStore } from "@/stores/locationStore";
 import { apiMock } from "@/testing/apiMock";
@@ -18,7 +18,9 @@ beforeEach(() => {
 });
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  // The next screen loads its modules here, so that the time does not count against a query's timeout.
+  await act(async () => fireEvent.press(button));
 }
 
 async function openLocationStep() {
