@@ -56,20 +56,35 @@ def upgrade() -> None:
         LANGUAGE sql IMMUTABLE PARALLEL SAFE
         RETURN {build_folding_sql("value")}
     """)
-    # The text as written, then each word's spelling key after a space.
+    # Oda's becomes odas, and Li-Ro liro. unaccent() has already replaced typographic apostrophes and dashes.
+    op.execute(r"""
+        CREATE FUNCTION remove_word_punctuation(value text) RETURNS text
+        LANGUAGE sql IMMUTABLE PARALLEL SAFE
+        RETURN regexp_replace(value, '([a-z])[''.-]', '\1', 'g')
+    """)
+    # The text in its own spelling, then each word's spelling key between spaces.
     op.execute("""
         CREATE FUNCTION normalize_search_text(value text) RETURNS text
         LANGUAGE sql IMMUTABLE PARALLEL SAFE
-        RETURN fold_case_and_accents(value) || ' '
-            || fold_spelling(translate(fold_case_and_accents(value), '("/,+&-', repeat(' ', 7)))
+        RETURN remove_word_punctuation(fold_case_and_accents(value)) || ' '
+            || fold_spelling(translate(fold_case_and_accents(value), '()"/,+&-', repeat(' ', 8))) || ' '
     """)
     # LIKE patterns for `word` anywhere in the text, and for each stem at the start of a spelling key.
+    # A stem whose key has under four letters must end the word or precede a, e or i: pizz matches pica, not pickle.
     # Escaping comes last, because unaccent() turns a fullwidth percent sign into a wildcard.
     op.execute(r"""
         CREATE FUNCTION build_search_patterns(word text, stems text[]) RETURNS text[]
         LANGUAGE sql IMMUTABLE PARALLEL SAFE
-        RETURN ('%' || regexp_replace(fold_case_and_accents(word), '[%_\\]', '\\\&', 'g') || '%')
-            || ARRAY(SELECT '% ' || fold_spelling(stem) || '%' FROM unnest(stems) AS stem)
+        RETURN ARRAY(
+            SELECT '%' || regexp_replace(remove_word_punctuation(fold_case_and_accents(word)), '[%_\\]', '\\\&', 'g')
+                || '%'
+            UNION ALL
+            SELECT '% ' || stem_key || ending || '%'
+            FROM
+                unnest(stems) AS stem,
+                fold_spelling(stem) AS stem_key,
+                unnest(CASE WHEN length(stem_key) < 4 THEN ARRAY[' ', 'a', 'e', 'i'] ELSE ARRAY[''] END) AS ending
+        )
     """)
     # cosd(90 - lng) is sind(lng) without the subnormal results, whose product PostgreSQL rejects as an underflow.
     op.execute("""
@@ -82,5 +97,5 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.execute(
         "DROP FUNCTION build_unit_vector, build_search_patterns, normalize_search_text, fold_spelling,"
-        " fold_case_and_accents"
+        " remove_word_punctuation, fold_case_and_accents"
     )

@@ -17,6 +17,8 @@ WORD_WITH_VARIANTS = re.compile(r"[a-z]{4,}")
 INFLECTED_WORD = re.compile(r"([a-z]{4,}?)(?:[aei]t|i[ao]|[aeious])")
 # A word of four letters keeps its length, because its stem is too short: tavë and tava, not tav.
 ALTERNATE_ENDINGS = {"a": "e", "e": "a"}
+# Diners type these before a name that may not contain them: "restorant era" for "Era".
+STOP_WORDS = {"restorant", "restoranti", "restaurant"}
 
 
 def build_search_column(source_sql: str) -> Mapped[str]:
@@ -55,10 +57,16 @@ def list_stems(word: str) -> list[str]:
     return [folded_word]
 
 
+def list_query_words(query: str) -> list[str]:
+    """Split `query` into words. Punctuation and stop words are kept only when it has nothing else."""
+    words = QUERY_WORD.findall(query) or query.split()
+    return [word for word in words if fold_case_and_accents(word) not in STOP_WORDS] or words
+
+
 def build_search_values(query: str) -> dict[str, object]:
-    """Return the bind values of `build_search_conditions`. A query of only punctuation is searched as typed."""
+    """Return the bind values of `build_search_conditions`."""
     values: dict[str, object] = {}
-    for index, word in enumerate(QUERY_WORD.findall(query) or query.split()):
+    for index, word in enumerate(list_query_words(query)):
         name = f"{WORD_PARAMETER_PREFIX}{index}"
         values |= {name: word, f"stems_of_{name}": list_stems(word)}
     return values

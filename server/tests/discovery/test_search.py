@@ -27,6 +27,34 @@ async def test_search_ignores_case_accents_spacing_and_word_order(query, name, c
 
 
 @pytest.mark.parametrize(
+    ("query", "name"),
+    [
+        ("miras terrace", "Mira's Terrace"),
+        ("miras terrace", "Mira’s Terrace"),
+        ("mira’s terrace", "Miras Terrace"),
+        ("nbreg", "N'Breg"),
+        ("taverna belu", "Taverna Be-Lu"),
+        ("abc", "A.B.C. Grill"),
+    ],
+)
+async def test_search_ignores_punctuation_in_word(query, name, create_restaurant, fetch_restaurant_names):
+    await create_restaurant(name=name)
+
+    assert await fetch_restaurant_names("/restaurants", q=query) == [name]
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_name"),
+    [("restorant shega", "Shega"), ("Shega Restaurant", "Shega"), ("restorant", "Restorant Bredhi")],
+)
+async def test_stop_word_is_ignored_unless_alone(query, expected_name, create_restaurant, fetch_restaurant_names):
+    await create_restaurant(name="Shega")
+    await create_restaurant(name="Restorant Bredhi")
+
+    assert await fetch_restaurant_names("/restaurants", q=query) == [expected_name]
+
+
+@pytest.mark.parametrize(
     "spellings",
     [
         ("Byrek", "Burek", "Börek", "Byreku"),
@@ -54,6 +82,7 @@ async def test_search_ignores_case_accents_spacing_and_word_order(query, name, c
         ("Xaxiq", "Tzatziki"),
         ("Musaka", "Moussaka"),
         ("Tavë", "Tava"),
+        ("Derr", "Derri"),
         ("Sallatë", "Sallata", "Salata"),
     ],
     ids=lambda spellings: spellings[0],
@@ -72,6 +101,7 @@ async def test_each_spelling_finds_every_variant(spellings, create_restaurant, f
     [
         ("pica", "Sallam pikant"),
         ("pizza", "Spicy salami"),
+        ("pizza", "Pickled peppers"),
         ("kocë", "Coca-Cola"),
         ("burek", "Burger"),
         ("tave kosi", "Tavë dheu"),
