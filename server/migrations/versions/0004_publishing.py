@@ -110,8 +110,8 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "normalize_search_text((name ->> 'sq') || ' ' || (name ->> 'en')"
-                " || ' ' || (section_name ->> 'sq') || ' ' || (section_name ->> 'en'))",
+                "normalize_search_text((name ->> 'sq') || ' ' || (name ->> 'en')) || chr(10)"
+                " || normalize_search_text((section_name ->> 'sq') || ' ' || (section_name ->> 'en'))",
                 persisted=True,
             ),
             nullable=False,
@@ -187,8 +187,8 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "normalize_search_text((title ->> 'sq') || ' ' || (title ->> 'en')"
-                " || ' ' || (section_name ->> 'sq') || ' ' || (section_name ->> 'en'))",
+                "normalize_search_text((title ->> 'sq') || ' ' || (title ->> 'en')) || chr(10)"
+                " || normalize_search_text((section_name ->> 'sq') || ' ' || (section_name ->> 'en'))",
                 persisted=True,
             ),
             nullable=False,

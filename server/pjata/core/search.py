@@ -21,13 +21,19 @@ ALTERNATE_ENDINGS = {"a": "e", "e": "a"}
 STOP_WORDS = {"restorant", "restoranti", "restaurant"}
 
 
-def build_search_column(source_sql: str) -> Mapped[str]:
-    return mapped_column(Computed(f"normalize_search_text({source_sql})", persisted=True), deferred=True)
+def build_search_column(*sql_expressions: str) -> Mapped[str]:
+    """Build a generated column with one line for each of `sql_expressions`. The first is the row's own name."""
+    lines = [f"normalize_search_text({expression})" for expression in sql_expressions]
+    return mapped_column(Computed(" || chr(10) || ".join(lines), persisted=True), deferred=True)
 
 
 def build_localized_search_column(*column_names: str) -> Mapped[str]:
-    texts = [f"({column_name} ->> '{language}')" for column_name in column_names for language in LANGUAGES]
-    return build_search_column(" || ' ' || ".join(texts))
+    texts = [" || ' ' || ".join(f"({name} ->> '{language}')" for language in LANGUAGES) for name in column_names]
+    return build_search_column(*texts)
+
+
+def extract_own_name(search_text: SQLColumnExpression[str]) -> ColumnElement[str]:
+    return func.split_part(search_text, "\n", 1, type_=Text)
 
 
 def build_search_index(table_name: str, where_sql: str) -> Index:

@@ -7,10 +7,11 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import Double, Integer, Row, Select, Uuid, and_, bindparam, func, select, tuple_
+from sqlalchemy import Double, Integer, Row, Select, SQLColumnExpression, and_, bindparam, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pjata.core.pagination import decode_cursor, split_page
+from pjata.core.search import build_search_conditions, extract_own_name
 from pjata.geo.distance import EARTH_RADIUS_KM, Point, build_distance_expression, calculate_bounding_box
 from pjata.geo.filters import ParameterNames, build_filter_values, build_restaurant_condition
 from pjata.geo.schemas import NearbyParams
@@ -36,12 +37,14 @@ CHORD_LENGTH = Restaurant.unit_vector.op("<->", return_type=Double)(func.build_u
 IS_WITHIN_INDEX_BOUNDS = Restaurant.unit_vector.bool_op("<@")(
     func.cube_enlarge(func.build_unit_vector(*ORIGIN), bindparam("max_chord_length", type_=Double), 0)
 )
-CURSOR = tuple_(bindparam("cursor_chord_length", type_=Double), bindparam("cursor_id", type_=Uuid))
 ROW_LIMIT = bindparam("row_limit", type_=Integer)
 
 
 class DistanceCursor(BaseModel):
+    """The fields are the sort keys, in order. Only a dish search selects `is_section_match`."""
+
     chord_length: float
+    is_section_match: bool = False
     id: UUID
 
 
@@ -52,18 +55,26 @@ def build_radius_values(origin: Point, radius_km: float) -> dict[str, object]:
     return {"lat": origin.lat, "lng": origin.lng, "radius": radius_km, **box_values}
 
 
+def rank_name_matches_first(rows: AnySelect, search_text: SQLColumnExpression[str], names: ParameterNames) -> AnySelect:
+    """At equal distance, sort the rows that match the query by their own name before those that need their section."""
+    name_conditions = build_search_conditions(extract_own_name(search_text), names)
+    return rows.add_columns((~and_(*name_conditions)).label("is_section_match")) if name_conditions else rows
+
+
 @lru_cache(STATEMENT_CACHE_SIZE)
 def build_nearby_statement(build_select: SelectBuilder, names: ParameterNames) -> AnySelect:
-    rows = build_select(names).where(build_restaurant_condition(names), IS_WITHIN_RADIUS)
+    chord_length = CHORD_LENGTH.label("chord_length")
+    rows = build_select(names).add_columns(chord_length).where(build_restaurant_condition(names), IS_WITHIN_RADIUS)
     # The planner assumes that the bounds match 0.1% of the restaurants, and would then never use a trigram index.
     if "q" not in names:
         rows = rows.where(IS_WITHIN_INDEX_BOUNDS)
+    sort_keys = {key: rows.selected_columns[key] for key in DistanceCursor.model_fields if key in rows.selected_columns}
     if "cursor_id" in names:
-        rows = rows.where(tuple_(CHORD_LENGTH, rows.selected_columns.id) > CURSOR)
+        cursor = [bindparam(f"cursor_{key}", type_=column.type) for key, column in sort_keys.items()]
+        rows = rows.where(tuple_(*sort_keys.values()) > tuple_(*cursor))
     # ORDER BY chord_length, id cannot use the index, so the inner query keeps all ties and the outer one sorts them.
-    chord_length = CHORD_LENGTH.label("chord_length")
-    nearest = rows.add_columns(chord_length).order_by(chord_length).fetch(ROW_LIMIT, with_ties=True).subquery()
-    return select(nearest).order_by(nearest.c.chord_length, nearest.c.id).limit(ROW_LIMIT)
+    nearest = rows.order_by(chord_length).fetch(ROW_LIMIT, with_ties=True).subquery()
+    return select(nearest).order_by(*(nearest.c[key] for key in sort_keys)).limit(ROW_LIMIT)
 
 
 async def fetch_nearby_rows(
@@ -74,6 +85,6 @@ async def fetch_nearby_rows(
     values |= {"max_chord_length": params.radius / EARTH_RADIUS_KM, "row_limit": params.limit + 1}
     if params.cursor:
         cursor = decode_cursor(params.cursor, DistanceCursor)
-        values |= {"cursor_chord_length": cursor.chord_length, "cursor_id": cursor.id}
+        values |= {f"cursor_{key}": value for key, value in cursor}
     result = await session.execute(build_nearby_statement(build_select, frozenset(values)), values)
-    return split_page(result.all(), params.limit, lambda row: DistanceCursor(chord_length=row.chord_length, id=row.id))
+    return split_page(result.all(), params.limit, lambda row: DistanceCursor(**row._asdict()))

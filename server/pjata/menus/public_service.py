@@ -16,7 +16,7 @@ from pjata.geo.filters import (
     build_menu_item_condition,
     build_offer_condition,
 )
-from pjata.geo.nearby import AnyRow, AnySelect, fetch_nearby_rows
+from pjata.geo.nearby import AnyRow, AnySelect, fetch_nearby_rows, rank_name_matches_first
 from pjata.menus.models import IS_PUBLISHED_MENU_ITEM, MenuItem, MenuSection
 from pjata.menus.public_schemas import (
     MenuItemSummary,
@@ -68,7 +68,7 @@ def build_match_condition(names: ParameterNames) -> Condition:
 
 
 def select_matching_menu_items(names: ParameterNames) -> AnySelect:
-    return SUMMARY_SELECT.where(build_match_condition(names))
+    return rank_name_matches_first(SUMMARY_SELECT.where(build_match_condition(names)), MenuItem.search_text, names)
 
 
 def select_one_menu_item_per_restaurant(names: ParameterNames) -> AnySelect:

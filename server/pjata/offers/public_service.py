@@ -11,7 +11,7 @@ from pjata.core.errors import NotFoundError
 from pjata.core.pagination import Page
 from pjata.geo.distance import Coordinates, calculate_rounded_distance_km
 from pjata.geo.filters import IS_ACTIVE_OFFER, ParameterNames, build_offer_condition
-from pjata.geo.nearby import AnyRow, AnySelect, fetch_nearby_rows
+from pjata.geo.nearby import AnyRow, AnySelect, fetch_nearby_rows, rank_name_matches_first
 from pjata.menus.models import MenuItem
 from pjata.offers.discount import calculate_discount_percent
 from pjata.offers.models import Offer, OfferStatus
@@ -65,6 +65,7 @@ def select_matching_offers(names: ParameterNames) -> AnySelect:
     offers: AnySelect = select(*SUMMARY_COLUMNS).where(
         Offer.restaurant_id == Restaurant.id, build_offer_condition(names)
     )
+    offers = rank_name_matches_first(offers, Offer.search_text, names)
     # The planner underestimates the active offers and would read them all. OFFSET 0 makes it start from the nearest
     # restaurants. A search stays free to start from the trigram index.
     return join_to_restaurants(offers if "q" in names else offers.offset(0))
