@@ -88,6 +88,7 @@ class GorushPushGateway:
             return entry | {
                 "topic": self.ios_bundle_id,
                 "push_type": "alert",
+                "sound": "default",
                 "expiration": int(push.expires_at.timestamp()),
                 "collapse_id": str(push.id),
             }

@@ -28,6 +28,7 @@ IOS_FIELDS = {
     "platform": 1,
     "topic": "al.pjata.app",
     "push_type": "alert",
+    "sound": "default",
     "expiration": 1_800_003_600,
     "collapse_id": str(PUSH.id),
 }
