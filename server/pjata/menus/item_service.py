@@ -6,9 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from pjata.core.entities import apply_changes, reserve_id
 from pjata.core.errors import ConflictError, ErrorCode, FieldError, FieldErrorCode, InvalidFieldsError
-from pjata.core.validation import (
-    raise_field_errors,
-)
+from pjata.core.validation import raise_field_errors
 from pjata.media.service import require_own_upload
 from pjata.menus.models import MenuItem, MenuItemSource, MenuItemStatus, MenuSection
 from pjata.menus.schemas import MAX_ITEMS_PER_MENU, MenuItemCreate, MenuItemRead, MenuItemUpdate

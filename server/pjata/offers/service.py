@@ -11,9 +11,7 @@ from pjata.core.clock import get_local_date
 from pjata.core.entities import apply_changes, reserve_id
 from pjata.core.errors import ConflictError, FieldError, FieldErrorCode, InvalidFieldsError
 from pjata.core.text import LocalizedText, build_empty_text
-from pjata.core.validation import (
-    raise_field_errors,
-)
+from pjata.core.validation import raise_field_errors
 from pjata.live.events import LiveEventType, emit_offer_event
 from pjata.media.service import require_own_upload
 from pjata.menus.models import MenuItem

@@ -7,19 +7,17 @@ from pjata.core.context import AppContext
 from pjata.core.entities import reserve_id
 from pjata.core.errors import ConflictError, FieldError, FieldErrorCode
 from pjata.core.rate_limits import RateLimit, consume_rate_limit
-from pjata.core.search import fold_case_and_accents
-from pjata.core.text import LANGUAGES, Language, LocalizedText, build_empty_text
-from pjata.core.validation import (
-    raise_field_errors,
-)
+from pjata.core.text import Language, LocalizedText, build_empty_text
+from pjata.core.validation import raise_field_errors
 from pjata.media.service import store_upload
 from pjata.menus.item_service import create_item, update_item
 from pjata.menus.models import MenuItem, MenuItemSource, MenuItemStatus
 from pjata.menus.schemas import MenuItemCreate, MenuItemUpdate, MenuRead
 from pjata.menus.section_service import get_or_create_section
-from pjata.menus.service import list_items, read_menu
+from pjata.menus.service import read_menu
 from pjata.restaurants.ownership import get_owned_row, lock_owned_row
 from pjata.restaurants.service import get_owned_restaurant
+from pjata.scans.duplicates import find_duplicate_ids
 from pjata.scans.jobs import enqueue_scan
 from pjata.scans.models import ScanJob, ScanState
 from pjata.scans.schemas import ReviewedScanItem, ScanCreate, ScanItem, ScanItemRead, ScanRead
@@ -65,14 +63,10 @@ async def retry_scan(context: AppContext, session: AsyncSession, owner: User, sc
 
 
 async def read_scan(session: AsyncSession, job: ScanJob) -> ScanRead:
-    menu_items = await list_items(session, MenuItem.restaurant_id == job.restaurant_id) if job.items else []
-    menu_item_ids = {menu_item.id for menu_item in menu_items}
-    names = {fold_case_and_accents(menu_item.name[language]) for menu_item in menu_items for language in LANGUAGES}
-    items = [
-        ScanItemRead(**dict(item), is_duplicate=item.id in menu_item_ids or fold_case_and_accents(item.name) in names)
-        for item in map(ScanItem.model_validate, job.items)
-    ]
-    return ScanRead(id=job.id, restaurant_id=job.restaurant_id, state=job.state, items=items, error=job.error)
+    items = [ScanItem.model_validate(item) for item in job.items]
+    duplicate_ids = find_duplicate_ids(items, await read_menu(session, job.restaurant_id)) if items else set()
+    rows = [ScanItemRead(**dict(item), is_duplicate=item.id in duplicate_ids) for item in items]
+    return ScanRead(id=job.id, restaurant_id=job.restaurant_id, state=job.state, items=rows, error=job.error)
 
 
 async def save_scan_items(

@@ -29,7 +29,21 @@ async def test_ready_scan_lists_items(scan_id, run_scan):
 async def test_duplicate_ignores_case_accents_and_language(
     scan_id, run_scan, section, create_menu_item, existing_name, expected
 ):
-    await create_menu_item(section, name=existing_name)
+    await create_menu_item(section, name=existing_name, price_lek=650)
+
+    scan = await run_scan(scan_id)
+
+    assert scan["items"][0]["isDuplicate"] is expected
+
+
+@pytest.mark.parametrize(
+    ("section_name", "price_lek", "expected"), [("GATIME", 900, True), ("Pica", 650, True), ("Pica", 900, False)]
+)
+async def test_duplicate_needs_same_section_or_price(
+    scan_id, run_scan, restaurant, create_section, create_menu_item, section_name, price_lek, expected
+):
+    section = await create_section(restaurant, name={"sq": section_name, "en": ""})
+    await create_menu_item(section, name={"sq": "Tavë kosi", "en": ""}, price_lek=price_lek)
 
     scan = await run_scan(scan_id)
 
@@ -39,7 +53,8 @@ async def test_duplicate_ignores_case_accents_and_language(
 async def test_item_of_another_restaurant_is_not_duplicate(
     scan_id, run_scan, create_restaurant, create_section, create_menu_item
 ):
-    await create_menu_item(await create_section(await create_restaurant()), name={"sq": "Tavë kosi", "en": ""})
+    section = await create_section(await create_restaurant())
+    await create_menu_item(section, name={"sq": "Tavë kosi", "en": ""}, price_lek=650)
 
     scan = await run_scan(scan_id)
 
