@@ -128,3 +128,10 @@ test("crash screen after a malformed response", async ({ page, openApp, capture,
   await expect(page.getByText(t("common.crash.title"))).toBeVisible();
   await capture("crash");
 });
+
+test("an expired session", async ({ page, api, openApp, capture, t }) => {
+  await failRequests(page, /\/(me|auth\/refresh)$/, "unauthenticated", 401);
+  await openApp({ account: await api.signIn("diner@example.com") });
+  await expect(page.getByText(t("auth.sessionExpired.message"))).toBeVisible();
+  await capture("sign-in-session-expired");
+});

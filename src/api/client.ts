@@ -4,7 +4,7 @@ import { REQUEST_TIMEOUT_MS } from "@/constants/limits";
 import { synchronizeClock } from "@/utils/clock";
 
 import { ApiError, hasErrorCode, toApiError } from "./errors";
-import { endSession, getSession, type Session, type Tokens, updateSessionTokens } from "./session";
+import { expireSession, getSession, type Session, type Tokens, updateSessionTokens } from "./session";
 
 // `indexes: null` repeats an array parameter as `category=a&category=b`.
 export const httpClient = create({ timeout: REQUEST_TIMEOUT_MS, paramsSerializer: { indexes: null } });
@@ -34,7 +34,7 @@ async function refreshSession(session: Session): Promise<void> {
     await updateSessionTokens(session, tokens);
   } catch (error) {
     // Only a refusal signs the user out. After a timeout the refresh token is still valid.
-    if (hasErrorCode(error, "unauthenticated")) await endSession();
+    if (hasErrorCode(error, "unauthenticated")) await expireSession();
     throw error;
   } finally {
     session.pendingRefresh = null;

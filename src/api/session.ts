@@ -64,3 +64,9 @@ export async function endSession(): Promise<void> {
   replaceSession(null);
   await tokenStorage.deleteTokens();
 }
+
+/** Ends a session that the user did not end. */
+export async function expireSession(): Promise<void> {
+  await endSession();
+  useAuthStore.setState({ hasSessionExpired: true });
+}

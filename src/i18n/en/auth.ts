@@ -21,4 +21,10 @@ export const auth = {
   },
   offline: "You need a connection to sign in.",
   signedIn: "You’re signed in",
+  sessionExpired: {
+    title: "You’ve been signed out",
+    message: "Sign in again to get your alerts and use your account on this phone.",
+    confirmLabel: "Sign in again",
+    cancelLabel: "Not now",
+  },
 };

@@ -22,5 +22,11 @@ export const auth: typeof en = {
     changeEmail: "Ndrysho emailin",
   },
   offline: "Të duhet internet për të hyrë.",
-  signedIn: "Hyre në llogari",
+  signedIn: "Ke hyrë në llogari",
+  sessionExpired: {
+    title: "Ke dalë nga llogaria",
+    message: "Hyr sërish që të marrësh njoftime dhe të përdorësh llogarinë në këtë telefon.",
+    confirmLabel: "Hyr sërish",
+    cancelLabel: "Jo tani",
+  },
 };
