@@ -12,6 +12,12 @@ import { renderApp } from "@/testing/renderApp";
 const RESTAURANT_URL = "/restaurants/restaurant-1";
 const DURRES_CENTER = { lat: 41.3231, lng: 19.4414 };
 const DURRES_STREET = { lat: 41.3102, lng: 19.4451 };
+const STREET_SUGGESTION = {
+  kind: "address",
+  name: "Rruga Taulantia",
+  label: "Rruga Taulantia, Durrës",
+  ...DURRES_STREET,
+};
 const PIN_ERROR = "Confirm the pin, so diners can find you.";
 
 function renderEditor(params) {
@@ -65,14 +71,45 @@ describe("new restaurant", () => {
 });
 
 describe("address", () => {
-  it("moves the pin to a chosen street", async () => {
-    const label = "Rruga Taulantia, Durrës";
-    apiMock.onGet("/geocode").reply(200, [{ kind: "address", name: "Rruga Taulantia", label, ...DURRES_STREET }]);
+  async function setManualPin(center) {
+    await pressControl("Move pin");
+    await moveMap({ center });
+    await pressControl("Use this spot");
+  }
+
+  it.each([
+    ["taulantia durres", "Rruga Taulantia, Durrës"],
+    ["Rruga Taulantia 45, Durrës", "Rruga Taulantia 45, Durrës"],
+  ])("moves the pin to the street chosen for %j and saves %j", async (typedAddress, expectedAddress) => {
+    apiMock.onGet("/geocode").reply(200, [STREET_SUGGESTION]);
     await renderExistingRestaurant();
-    await fillInput("Address", "taulantia durres");
+    await fillInput("Address", typedAddress);
     await pressControl("Rruga Taulantia");
 
-    expect(await saveChanges()).toEqual({ address: label, ...DURRES_STREET });
+    expect(await saveChanges()).toEqual({ address: expectedAddress, ...DURRES_STREET });
+  });
+
+  it("keeps a manual pin that is on the chosen street", async () => {
+    const pin = { lat: 41.312, lng: 19.441 };
+    apiMock.onGet("/geocode").reply(200, [STREET_SUGGESTION]);
+    await renderExistingRestaurant();
+    await setManualPin(pin);
+    await fillInput("Address", "taulantia");
+    await pressControl("Rruga Taulantia");
+
+    expect(await saveChanges()).toMatchObject(pin);
+  });
+
+  it("refuses to save a manual pin with an address in another town", async () => {
+    apiMock.onGet("/geocode").reply(200, [STREET_SUGGESTION]);
+    await renderExistingRestaurant();
+    await setManualPin({ lat: 41.33, lng: 19.82 });
+    await fillInput("Address", "Rruga Taulantia, Durrës");
+    await screen.findByText("Keep pin");
+
+    await pressControl("Save");
+
+    expect(await screen.findByText(PIN_ERROR)).toBeOnTheScreen();
   });
 
   it("opens the picker on a chosen locality and refuses its centre as the pin", async () => {
@@ -98,9 +135,7 @@ describe("address", () => {
   it("saves an unmatched address with the pin that the owner sets", async () => {
     await renderExistingRestaurant();
     await fillInput("Address", "Lagjja 3, Durrës");
-    await pressControl("Move pin");
-    await moveMap({ center: DURRES_STREET });
-    await pressControl("Use this spot");
+    await setManualPin(DURRES_STREET);
 
     expect(await saveChanges()).toEqual({ address: "Lagjja 3, Durrës", ...DURRES_STREET });
   });
@@ -175,6 +210,16 @@ describe("hours", () => {
     await pressControl(name, role);
 
     expect(await saveChanges()).toEqual({ hours });
+  });
+
+  it.each(["Second shift", "Open 24 hours"])("restores the times when %j is turned on and off", async (name) => {
+    await renderExistingRestaurant({ hours: { 4: [["07:00", "15:00"]] } });
+    await pressControl("Friday, 07:00 – 15:00");
+    await pressControl(name, "checkbox");
+
+    await pressControl(name, "checkbox");
+
+    expect(screen.getByRole("button", { name: "Friday, 07:00 – 15:00" })).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { evaluate as isDeepEqual } from "@tanstack/react-form";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -18,6 +19,8 @@ import {
 
 import { ClockTimeField } from "./ClockTimeField";
 
+type ShiftOption = "secondShift" | "allDay";
+
 interface ShiftsEditorProps {
   shifts: Shift[];
   onChange: (shifts: Shift[]) => void;
@@ -29,6 +32,15 @@ export function ShiftsEditor({ shifts, onChange, onCopyToAllDays }: ShiftsEditor
   const isOpenAllDay = isAllDay(shifts);
   const timedShifts = isOpenAllDay ? [] : shifts;
   const hasSecondShift = shifts.length > 1;
+  const [lastToggle, setLastToggle] = useState<{ option: ShiftOption; before: Shift[]; after: Shift[] }>();
+
+  /** Toggling an option twice without an edit in between restores the times. */
+  function toggleOption(option: ShiftOption, defaultShifts: Shift[]): void {
+    const isUndo = lastToggle?.option === option && isDeepEqual(lastToggle.after, shifts);
+    const after = isUndo ? lastToggle.before : defaultShifts;
+    setLastToggle({ option, before: shifts, after });
+    onChange(after);
+  }
 
   function replaceShift(shiftIndex: number, newShift: Shift): void {
     onChange(shifts.map((shift, index) => (index === shiftIndex ? newShift : shift)));
@@ -62,7 +74,10 @@ export function ShiftsEditor({ shifts, onChange, onCopyToAllDays }: ShiftsEditor
           isSelected={hasSecondShift}
           style={styles.option}
           onPress={() =>
-            onChange(hasSecondShift ? [mergeShifts(shifts)] : addSecondShift(timedShifts[0] ?? DEFAULT_SHIFT))
+            toggleOption(
+              "secondShift",
+              hasSecondShift ? [mergeShifts(shifts)] : addSecondShift(timedShifts[0] ?? DEFAULT_SHIFT),
+            )
           }
         />
         <Chip
@@ -70,7 +85,7 @@ export function ShiftsEditor({ shifts, onChange, onCopyToAllDays }: ShiftsEditor
           label={t("common.openStatus.always")}
           isSelected={isOpenAllDay}
           style={styles.option}
-          onPress={() => onChange([isOpenAllDay ? DEFAULT_SHIFT : ALL_DAY_SHIFT])}
+          onPress={() => toggleOption("allDay", [isOpenAllDay ? DEFAULT_SHIFT : ALL_DAY_SHIFT])}
         />
       </View>
       <Button

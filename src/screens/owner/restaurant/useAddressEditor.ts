@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { Keyboard } from "react-native";
 import { useDebounce } from "use-debounce";
 
@@ -8,6 +8,7 @@ import { useGeocodeQuery } from "@/hooks/geocode";
 import { useOrigin } from "@/stores/locationStore";
 import { hasText } from "@/utils/localizedText";
 
+import { chooseAddressText, containsPin } from "./addressSuggestions";
 import type { RestaurantFormValues } from "./restaurantFormValues";
 
 const DEBOUNCE_MS = 300;
@@ -51,6 +52,14 @@ export function useAddressEditor(
   const suggestions = isSearching ? (search.data?.slice(0, MAX_SUGGESTION_COUNT) ?? []) : [];
   const { lat, lng } = coordinates ?? suggestions[0] ?? previousPin ?? locality ?? origin;
 
+  // A manual pin outlasts typing, unless the address then matches only places elsewhere.
+  const isPinElsewhere =
+    coordinates !== null && suggestions.length > 0 && !suggestions.some((result) => containsPin(result, coordinates));
+  const clearPin = useEffectEvent(() => onChange({ address, coordinates: null }));
+  useEffect(() => {
+    if (isPinElsewhere) clearPin();
+  }, [isPinElsewhere]);
+
   function finishSearch(values: AddressValues, isManual: boolean): void {
     Keyboard.dismiss();
     onChange(values);
@@ -75,16 +84,15 @@ export function useAddressEditor(
     },
 
     selectSuggestion(suggestion) {
-      if (suggestion.kind === "address") {
-        finishSearch({ address: suggestion.label, coordinates: { lat: suggestion.lat, lng: suggestion.lng } }, false);
-        return;
+      const newAddress = chooseAddressText(address, suggestion);
+      if (isPinManual && previousPin && containsPin(suggestion, previousPin)) {
+        finishSearch({ address: newAddress, coordinates: previousPin }, true);
+      } else if (suggestion.kind === "address") {
+        finishSearch({ address: newAddress, coordinates: { lat: suggestion.lat, lng: suggestion.lng } }, false);
+      } else {
+        setLocality(suggestion);
+        finishSearch({ address: newAddress, coordinates: null }, false);
       }
-      setLocality(suggestion);
-      // Text longer than the locality's name holds a street that the geocoder does not know.
-      finishSearch(
-        { address: address.length > suggestion.label.length ? address : suggestion.label, coordinates: null },
-        false,
-      );
     },
 
     openPicker() {
