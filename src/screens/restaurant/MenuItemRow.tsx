@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { SCREEN_MARGIN, spacing } from "@/constants/layout";
 import { createStylesHook } from "@/contexts/ThemeContext";
+import { useSectionCategoryId } from "@/hooks/categories";
 import { useFormatters } from "@/hooks/useFormatters";
 import { useOpenOffer } from "@/hooks/useOpenOffer";
 
@@ -15,16 +16,17 @@ import type { MenuRow } from "./menuRows";
 
 interface MenuItemRowProps {
   row: MenuRow;
-  categoryId: string | undefined;
+  restaurantCategoryId: string | undefined;
   isHighlighted: boolean;
 }
 
 /** A menu item that is on offer shows the offer's price and opens it. */
-export function MenuItemRow({ row, categoryId, isHighlighted }: MenuItemRowProps): ReactNode {
+export function MenuItemRow({ row, restaurantCategoryId, isHighlighted }: MenuItemRowProps): ReactNode {
   const { menuItem, offer, hasThumbnail } = row;
   const styles = useStyles();
   const { localizeText } = useFormatters();
   const openOffer = useOpenOffer();
+  const categoryId = useSectionCategoryId(row.section.name) ?? restaurantCategoryId;
   const description = localizeText(menuItem.description);
   const isPriceTrailing = !hasThumbnail && !offer;
 

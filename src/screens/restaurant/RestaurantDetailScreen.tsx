@@ -74,7 +74,7 @@ function RestaurantContent({ restaurant, menuQuery, menuItemId }: RestaurantCont
     ({ item: row, index }) => (
       <>
         {index > 0 && <RowSeparator row={row} />}
-        <MenuItemRow row={row} categoryId={categoryId} isHighlighted={row.menuItem.id === menuItemId} />
+        <MenuItemRow row={row} restaurantCategoryId={categoryId} isHighlighted={row.menuItem.id === menuItemId} />
         {index === rows.length - 1 && <BottomSpacer />}
       </>
     ),

@@ -53,11 +53,12 @@ export function MenuOverview({ menu, onRefresh }: { menu: OwnedMenu; onRefresh: 
         onAddItem={() => openItemEditor({ sectionId: row.section.id })}
       />
     ) : (
-      <CardRow index={row.index} rowCount={row.rowCount}>
+      <CardRow index={row.index} rowCount={row.section.items.length}>
         <OwnedMenuItemRow
           menuItem={row.menuItem}
           hasThumbnail={sectionIdsWithPhotos.has(row.menuItem.sectionId)}
-          categoryId={categoryId}
+          sectionName={row.section.name}
+          restaurantCategoryId={categoryId}
           onPress={() => openItemEditor({ menuItemId: row.menuItem.id })}
         />
       </CardRow>

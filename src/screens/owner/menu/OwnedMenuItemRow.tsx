@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { OwnedMenuItem } from "@/api/ownedMenu";
+import type { LocalizedText } from "@/api/types";
 import { Thumbnail } from "@/components/Thumbnail";
 import { Badge } from "@/components/ui/Badge";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { spacing } from "@/constants/layout";
+import { useSectionCategoryId } from "@/hooks/categories";
 import { useFormatters } from "@/hooks/useFormatters";
 
 const MESSAGE_KEY_BY_MISSING_FIELD = {
@@ -23,13 +25,21 @@ const MESSAGE_KEY_BY_MISSING_FIELD = {
 interface OwnedMenuItemRowProps {
   menuItem: OwnedMenuItem;
   hasThumbnail: boolean;
-  categoryId: string | undefined;
+  sectionName: LocalizedText;
+  restaurantCategoryId: string | undefined;
   onPress: () => void;
 }
 
-export function OwnedMenuItemRow({ menuItem, hasThumbnail, categoryId, onPress }: OwnedMenuItemRowProps): ReactNode {
+export function OwnedMenuItemRow({
+  menuItem,
+  hasThumbnail,
+  sectionName,
+  restaurantCategoryId,
+  onPress,
+}: OwnedMenuItemRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatPrice } = useFormatters();
+  const categoryId = useSectionCategoryId(sectionName) ?? restaurantCategoryId;
   const { name, publishErrors } = menuItem;
   const missingFields = Object.entries(MESSAGE_KEY_BY_MISSING_FIELD).filter(([fieldName]) =>
     publishErrors.some(({ field }) => field === fieldName),

@@ -5,7 +5,7 @@ import { findMissingLanguage } from "@/utils/localizedText";
 
 export type MenuRow =
   | { kind: "section"; key: string; section: OwnedMenuSection }
-  | { kind: "menuItem"; key: string; menuItem: OwnedMenuItem; index: number; rowCount: number };
+  | { kind: "menuItem"; key: string; section: OwnedMenuSection; menuItem: OwnedMenuItem; index: number };
 
 /** Flattens `sections` for a recycling list. */
 export function buildMenuRows(sections: OwnedMenuSection[]): MenuRow[] {
@@ -14,9 +14,9 @@ export function buildMenuRows(sections: OwnedMenuSection[]): MenuRow[] {
     ...section.items.map((menuItem, index): MenuRow => ({
       kind: "menuItem",
       key: menuItem.id,
+      section,
       menuItem,
       index,
-      rowCount: section.items.length,
     })),
   ]);
 }
