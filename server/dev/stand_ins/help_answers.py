@@ -24,7 +24,7 @@ ANSWERS_BY_PATTERN: dict[str, LocalizedText] = {
         "en": "Pjata has no ordering or payment. Go to the restaurant and pay there.",
     },
     r"scan\w*|translat\w+|skan\w+|perkth\w+": {
-        "sq": "Te menuja jote, “Skano menunë” lexon një foto dhe “Përkthe ç’mungon” plotëson gjuhën tjetër.",
+        "sq": "Te menuja jote, “Skano menunë” lexon një foto dhe “Përkthe” plotëson gjuhën tjetër.",
         "en": "In your restaurant’s menu, “Scan menu” reads a photo and “Translate missing” fills the empty language.",
     },
     r"post\w*|publi\w+|add|shtoj": {

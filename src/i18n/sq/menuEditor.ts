@@ -16,7 +16,7 @@ export const menuEditor: typeof en = {
   publishedDrafts_one: "U publikua {{count}} gatim",
   publishedDrafts_other: "U publikuan {{count}} gatime",
   translation: {
-    start: "Përkthe ç’mungon ({{total}})",
+    start: "Përkthe ({{total}})",
     progress: "Menuja po përkthehet…",
     done: "U përkthye. Hidhi një sy.",
     automatic: "përkthim automatik",

@@ -9,10 +9,10 @@ export const profile: typeof en = {
   version: "Pjata {{version}}",
   notifications: {
     title: "Njoftimet",
-    inbox: "Të marra",
+    inbox: "Njoftimet e marra",
     unreadCount_one: "{{count}} i ri",
     unreadCount_other: "{{count}} të reja",
-    push: "Njoftimet",
+    push: "Njoftimet në telefon",
     radius: "Rrezja e njoftimeve",
     radiusHint: "Të njoftojmë për ofertat nga ato që ndjek, deri në këtë largësi nga ti.",
   },

@@ -48,7 +48,7 @@ export const restaurantEditor: typeof en = {
     unpublishTitle: "Ta fshehim këtë restorant?",
     unpublishMessage:
       "Klientët nuk do ta shohin restorantin, menunë apo ofertat derisa ta publikosh sërish. Asgjë nuk fshihet.",
-    unpublish: "Mbaje të fshehur",
+    unpublish: "Bëje të padukshëm",
     unpublished: "Restoranti yt është i fshehur",
   },
 };

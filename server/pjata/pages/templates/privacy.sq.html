@@ -26,7 +26,7 @@
       <li><strong>Shërbimi i emailit</strong> merr adresën tënde, që të të sjellë kodin.</li>
       <li><strong>Shërbimi i kërkimit të adresave</strong> merr vendet që shkruan dhe koordinatat që duhen kërkuar, pa asgjë për llogarinë tënde.</li>
       <li><strong>Një model i inteligjencës artificiale (IA),</strong> vetëm pasi ti pranon, merr mesazhet e fundit të bisedës, emrat e restoranteve dhe të seksioneve të menusë sate, tekstin që përkthen dhe menutë që skanon. Nuk i dërgojmë emailin apo vendndodhjen tënde.</li>
-      <li><strong>Apple ose Google</strong> shfaq hartën, ndaj sheh adresën tënde IP dhe zonën që po shikon. Ajo sjell edhe njoftimet, ndaj merr identifikuesin e njoftimeve dhe tekstin e tyre. Udhëzimet hapen në aplikacionin tënd të hartave.</li>
+      <li><strong>Apple ose Google</strong> shfaq hartën, ndaj sheh adresën tënde IP dhe zonën që po shikon. E njëjta kompani sjell edhe njoftimet, ndaj merr identifikuesin e njoftimeve dhe tekstin e tyre. Udhëzimet hapen në aplikacionin tënd të hartave.</li>
       <li><strong>Firebase Crashlytics i Google</strong> merr një raport kur aplikacioni ka defekt: vendin në kodin tonë, modelin e telefonit, versionin e sistemit dhe një identifikues të instalimit. Raportet nuk përmbajnë tekstet, bisedën, emailin apo vendndodhjen tënde.</li>
     </ul>
 

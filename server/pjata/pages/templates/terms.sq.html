@@ -10,13 +10,13 @@
     <p>Një ofertë mund të shitet e gjitha ose të mbyllet para kohe. Pyet restorantin për alergjenët dhe përbërësit.</p>
 
     <h2>Llogaria jote</h2>
-    <p>Ofertat mund t’i shohësh pa llogari. Për të hapur një, duhet të kesh mbushur 16 vjeç dhe të përdorësh emailin tënd. Mos ia trego askujt kodin e hyrjes. Mund ta <a href="/delete-account?lang=sq">fshish llogarinë</a> kur të duash.</p>
+    <p>Ofertat mund t’i shohësh pa llogari. Për të hapur një llogari, duhet të kesh mbushur 16 vjeç dhe të përdorësh emailin tënd. Mos ia trego askujt kodin e hyrjes. Mund ta <a href="/delete-account?lang=sq">fshish llogarinë</a> kur të duash.</p>
 
     <h2>Nëse drejton një restorant</h2>
     <ul>
       <li>Shto vetëm një lokal që e zotëron ose që ke leje ta përfaqësosh.</li>
       <li>Respekto çdo ofertë sa është aktive dhe tërhiqe kur nuk e ofron dot më.</li>
-      <li>Jepi çmimet në lekë të rinj. Çmimi i zakonshëm duhet të jetë ai që kërkon vërtet.</li>
+      <li>Jepi çmimet në lekë të reja. Çmimi i zakonshëm duhet të jetë ai që kërkon vërtet.</li>
       <li>Publiko vetëm tekste dhe foto që ke të drejtë t’i përdorësh. Ato mbeten të tuat dhe ti na lejon t’i ruajmë, t’u ndryshojmë përmasat dhe t’i shfaqim në Pjata.</li>
     </ul>
 
