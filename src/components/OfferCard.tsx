@@ -19,15 +19,19 @@ import { PriceTag } from "./PriceTag";
 import { Thumbnail } from "./Thumbnail";
 
 export const OFFER_IMAGE_HEIGHT = 104;
+const IMAGE_SIZE = { width: 108, height: OFFER_IMAGE_HEIGHT };
+const COMPACT_IMAGE_SIZE = { width: 76, height: 88 };
 
 interface OfferCardProps {
   offer: OfferSummary;
   /** Omitted for a preview. */
   onPress?: (offerId: string) => void;
   isNew?: boolean;
+  /** Narrows the image, for a card inside another card. */
+  isCompact?: boolean;
 }
 
-export const OfferCard = memo(function OfferCard({ offer, onPress, isNew }: OfferCardProps): ReactNode {
+export const OfferCard = memo(function OfferCard({ offer, onPress, isNew, isCompact }: OfferCardProps): ReactNode {
   const { t } = useTranslation();
   const { localizeText, formatDistance } = useFormatters();
   const [categoryId] = offer.restaurant.categoryIds;
@@ -35,7 +39,7 @@ export const OfferCard = memo(function OfferCard({ offer, onPress, isNew }: Offe
 
   const content = (
     <View style={styles.card}>
-      <Thumbnail imageKey={offer.imageKey} categoryId={categoryId} width={108} height={OFFER_IMAGE_HEIGHT}>
+      <Thumbnail imageKey={offer.imageKey} categoryId={categoryId} {...(isCompact ? COMPACT_IMAGE_SIZE : IMAGE_SIZE)}>
         <DiscountBadge discountPercent={offer.discountPercent} style={styles.discount} />
       </Thumbnail>
       <View style={styles.details}>

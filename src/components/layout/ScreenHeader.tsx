@@ -9,6 +9,7 @@ import { heights, SCREEN_MARGIN, spacing } from "@/constants/layout";
 
 export interface ScreenHeaderProps {
   title?: string;
+  subtitle?: string;
   /** Usually a `TextLink` or an `IconButton`. */
   action?: ReactNode;
   dismissal?: "back" | "close";
@@ -19,6 +20,7 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  subtitle,
   action,
   dismissal = "back",
   onDismiss,
@@ -38,15 +40,16 @@ export function ScreenHeader({
           onPress={onDismiss ?? navigation.goBack}
         />
       </View>
-      <Text
-        role={title ? "heading" : undefined}
-        variant="heading"
-        align="center"
-        numberOfLines={1}
-        style={styles.title}
-      >
-        {title}
-      </Text>
+      <View style={styles.titles}>
+        <Text role={title ? "heading" : undefined} variant="heading" align="center" numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textMuted" align="center" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
       <View style={styles.action} onLayout={({ nativeEvent }) => setActionWidth(nativeEvent.layout.width)}>
         {action}
       </View>
@@ -63,6 +66,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   dismissal: { minWidth: heights.touchTarget, flexShrink: 1000 },
-  title: { flexGrow: 1, flexShrink: 1 },
+  titles: { flexGrow: 1, flexShrink: 1 },
   action: { minWidth: heights.touchTarget, alignItems: "flex-end" },
 });

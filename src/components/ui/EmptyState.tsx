@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import type { IllustrationName } from "@/constants/illustrations";
 import { radii, spacing } from "@/constants/layout";
@@ -7,6 +7,9 @@ import { createStylesHook } from "@/contexts/ThemeContext";
 
 import { Illustration } from "./Illustration";
 import { Text } from "./Text";
+
+// Below this height, a large illustration under a list's header pushes the buttons off the screen.
+const SHORT_WINDOW_HEIGHT = 720;
 
 export interface EmptyStateProps {
   illustration: IllustrationName;
@@ -21,10 +24,12 @@ export interface EmptyStateProps {
 export function EmptyState({ illustration, title, message, layout = "screen", children }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   const isCompact = layout === "compact";
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const hasSmallIllustration = isCompact || (layout === "inline" && isShortWindow);
   const content = (
     <View style={[styles.content, isCompact && styles.compactContent]}>
-      <View style={[styles.circle, isCompact && styles.compactCircle]}>
-        <Illustration name={illustration} size={isCompact ? 48 : 88} />
+      <View style={[styles.circle, hasSmallIllustration && styles.smallCircle]}>
+        <Illustration name={illustration} size={hasSmallIllustration ? 48 : 88} />
       </View>
       <Text role="heading" variant={isCompact ? "heading" : "title"} align="center">
         {title}
@@ -49,7 +54,7 @@ const useStyles = createStylesHook((colors) => ({
   content: { alignItems: "center", gap: spacing.sm, padding: spacing.xl },
   compactContent: { gap: spacing.xs, paddingVertical: spacing.lg },
   circle: { padding: 30, marginBottom: spacing.md, borderRadius: radii.full, backgroundColor: colors.primaryTint },
-  compactCircle: { padding: spacing.lg, marginBottom: spacing.sm },
+  smallCircle: { padding: spacing.lg, marginBottom: spacing.sm },
   message: { maxWidth: 320 },
-  actions: { minWidth: 200, maxWidth: "100%", gap: spacing.xs, marginTop: spacing.md },
+  actions: { minWidth: 240, maxWidth: "100%", gap: spacing.xs, marginTop: spacing.md },
 }));

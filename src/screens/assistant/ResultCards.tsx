@@ -34,7 +34,7 @@ function OfferResult({ offer }: { offer: OfferSummary }): ReactNode {
   const { localizeText } = useFormatters();
   const openOffer = useOpenOffer();
   const phase = useOfferPhase(offer);
-  if (!hasEnded(phase)) return <OfferCard offer={offer} onPress={openOffer} />;
+  if (!hasEnded(phase)) return <OfferCard offer={offer} isCompact onPress={openOffer} />;
 
   return (
     <ThumbnailRow

@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { EditorFallback } from "@/components/form/EditorFallback";
 import { useOwnedOfferQuery } from "@/hooks/ownedOffers";
 import { useOwnedRestaurant, useOwnedRestaurantsQuery } from "@/hooks/ownedRestaurants";
-import { joinDetails } from "@/utils/format";
 
 import { OfferForm } from "./OfferForm";
 import type { OfferSource } from "./offerFormValues";
@@ -21,12 +20,18 @@ export function OfferEditorScreen({ route: { params } }: OfferEditorScreenProps)
   const restaurantsQuery = useOwnedRestaurantsQuery();
   const restaurant = useOwnedRestaurant(params.restaurantId);
   const hasSeveralRestaurants = (restaurantsQuery.data?.length ?? 0) > 1;
-  const title = offerId
-    ? t("offerEditor.editTitle")
-    : joinDetails(t("dashboard.newOffer"), hasSeveralRestaurants && restaurant?.name);
+  const title = offerId ? t("offerEditor.editTitle") : t("dashboard.newOffer");
+  const subtitle = hasSeveralRestaurants ? restaurant?.name : undefined;
 
   if (restaurant && (!offerId || offerQuery.data)) {
-    return <OfferForm title={title} restaurant={restaurant} source={{ ...params, offer: offerQuery.data }} />;
+    return (
+      <OfferForm
+        title={title}
+        subtitle={subtitle}
+        restaurant={restaurant}
+        source={{ ...params, offer: offerQuery.data }}
+      />
+    );
   }
   return <EditorFallback title={title} query={restaurant ? offerQuery : restaurantsQuery} />;
 }

@@ -40,11 +40,12 @@ const OFFER_TYPES: OwnedOffer["type"][] = ["daily", "last_minute"];
 
 interface OfferFormProps {
   title: string;
+  subtitle?: string;
   restaurant: OwnedRestaurant;
   source: OfferSource;
 }
 
-export function OfferForm({ title, restaurant, source }: OfferFormProps): ReactNode {
+export function OfferForm({ title, subtitle, restaurant, source }: OfferFormProps): ReactNode {
   const { t } = useTranslation();
   const [defaultValues] = useState(() => buildInitialValues(source, getCurrentTime()));
   const form = useAppForm({ defaultValues });
@@ -87,6 +88,7 @@ export function OfferForm({ title, restaurant, source }: OfferFormProps): ReactN
     <EditorScreen
       submission={submission}
       title={title}
+      subtitle={subtitle}
       dismissal="close"
       action={
         <OfferPreview offer={offer} imageKey={values.photoKey ?? menuItem?.photoKey ?? null} restaurant={restaurant} />

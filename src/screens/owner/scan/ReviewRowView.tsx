@@ -123,13 +123,13 @@ const useStyles = createStylesHook((colors) => ({
     marginLeft: -spacing.md,
   },
   field: { flex: 1, gap: spacing.xxs },
-  inputs: { flexDirection: "row", alignItems: "flex-start", gap: spacing.sm, marginLeft: -spacing.sm },
+  inputs: { flexDirection: "row", alignItems: "flex-start", gap: spacing.xs, marginLeft: -spacing.sm },
   nameInput: {
     flex: 1,
     paddingHorizontal: spacing.sm - 1,
     borderColor: colors.background,
     backgroundColor: colors.background,
-    fontFamily: typography.heading.fontFamily,
+    ...typography.bodyStrong,
   },
   // Overlaps the padding of the name input.
   notes: { marginTop: -6, marginBottom: spacing.xs },
