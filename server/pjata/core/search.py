@@ -69,6 +69,15 @@ def list_query_words(query: str) -> list[str]:
     return [word for word in words if fold_case_and_accents(word) not in STOP_WORDS] or words
 
 
+def collect_stems(query: str) -> set[str]:
+    return {stem for word in list_query_words(query) for stem in list_stems(word) or [fold_case_and_accents(word)]}
+
+
+def build_prefix_pattern(phrase: SQLColumnExpression[str]) -> ColumnElement[str]:
+    """Build a LIKE pattern for any spelling of `phrase` at the start of a word. `phrase` is not escaped."""
+    return func.concat("% ", func.fold_spelling(func.fold_case_and_accents(phrase)), "%")
+
+
 def build_search_values(query: str) -> dict[str, object]:
     """Return the bind values of `build_search_conditions`."""
     values: dict[str, object] = {}

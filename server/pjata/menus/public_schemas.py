@@ -10,7 +10,8 @@ from pjata.restaurants.public_schemas import RestaurantReference
 
 class NearbyMenuItemParams(NearbyParams):
     one_per_restaurant: bool = Field(
-        default=False, description="Return one item per restaurant: food before drinks, then one with a photo."
+        default=False,
+        description="Return one item per restaurant, preferring a match with `category`, then food, then a photo.",
     )
 
 

@@ -5,10 +5,12 @@ from datetime import datetime
 from itertools import groupby
 from uuid import UUID
 
-from sqlalchemy import Text, and_, bindparam, cast, exists, select
+from sqlalchemy import Text, and_, any_, bindparam, cast, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from pjata.categories.models import Category
 from pjata.core.pagination import Page
+from pjata.core.search import build_prefix_pattern
 from pjata.geo.distance import Coordinates, calculate_rounded_distance_km
 from pjata.geo.filters import (
     Condition,
@@ -39,6 +41,13 @@ from pjata.restaurants.public_service import (
 DRINK_SECTION_PATTERN = (
     r"\m(pije|birr|ver[aeë]|kafe|[cç]aj|l[eë]ngje|koktej|raki|alkool|freskues"
     r"|drink|beverage|beer|wine|coffee|teas?\M|juice|cocktail|spirits)"
+)
+CATEGORY_NAMES = func.jsonb_each_text(Category.name).table_valued("value", joins_implicitly=True)
+CATEGORY_PATTERNS = func.array(
+    select(build_prefix_pattern(CATEGORY_NAMES.c.value))
+    .select_from(Category)
+    .where(Category.id == any_(bindparam("category")))
+    .scalar_subquery()
 )
 
 SUMMARY_COLUMNS = (MenuItem.id, MenuItem.name, MenuItem.price_lek, MenuItem.photo_key)
@@ -81,12 +90,14 @@ def select_one_menu_item_per_restaurant(names: ParameterNames) -> AnySelect:
         .correlate(Restaurant)
         .subquery()
     )
+    # The category filter applies to the restaurant, and a pizzeria also serves salads.
+    category_order = [MenuItem.search_text.like(any_(CATEGORY_PATTERNS)).desc()] if "category" in names else []
     # Ids are random, so the last sort key varies the dish, whereas most menus start with the same salad.
     return join_to_restaurants(
         select(*SUMMARY_COLUMNS)
         .join(sections, sections.c.id == MenuItem.section_id)
         .where(build_match_condition(names))
-        .order_by(sections.c.is_drink, MenuItem.photo_key.is_(None), MenuItem.id)
+        .order_by(*category_order, sections.c.is_drink, MenuItem.photo_key.is_(None), MenuItem.id)
         .limit(1)
     )
 

@@ -59,3 +59,19 @@ async def test_strip_shows_drink_when_menu_has_no_food(restaurant, create_sectio
     drink = await create_menu_item(await create_section(restaurant, name={"sq": "Pije", "en": "Drinks"}))
 
     assert await fetch_ids(STRIP_URL) == [str(drink.id)]
+
+
+@pytest.mark.parametrize(
+    ("slug", "section_name", "name"),
+    [("pizza", "Pizza", "Margarita"), ("pasta", "Pasta", "Karbonara"), ("cafe", "Pije", "Kafe turke")],
+)
+async def test_strip_prefers_item_that_matches_category(
+    slug, section_name, name, category_ids, create_restaurant, create_section, create_menu_item, photo_keys, fetch_ids
+):
+    restaurant = await create_restaurant(category_ids=[category_ids[slug]])
+    starters = await create_section(restaurant, name={"sq": "Antipasta", "en": "Starters"})
+    await create_menu_item(starters, name={"sq": "Byrek", "en": "Pie"}, photo_key=photo_keys[0])
+    section = await create_section(restaurant, name={"sq": section_name, "en": section_name})
+    item = await create_menu_item(section, name={"sq": name, "en": name})
+
+    assert await fetch_ids(STRIP_URL, category=str(category_ids[slug])) == [str(item.id)]

@@ -78,6 +78,19 @@ describe("dish results", () => {
     expect(screen.getAllByText("Pica Vatra")).toHaveLength(1);
   });
 
+  it("requests one menu item per restaurant only while there is no text", async () => {
+    await renderApp({ route: ["Search"] });
+    await pressControl("button", "Grill");
+
+    fireEvent.changeText(getField(), "pica");
+
+    await screen.findByText("Pica Diavola");
+    expect(listRequestParams("/menu-items").filter((params) => params.category)).toMatchObject([
+      { onePerRestaurant: true },
+      { onePerRestaurant: false, q: "pica" },
+    ]);
+  });
+
   it("omits an offer that has ended", async () => {
     mockResults("/offers", [{ ...OFFER, endsAt: addMinutesToNow(-1) }]);
 

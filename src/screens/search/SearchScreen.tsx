@@ -45,7 +45,7 @@ export function SearchScreen({ route }: StaticScreenProps<SearchRouteParams>): R
   const radius = useSearchRadiusKm();
   const { text, target, filters } = useSearchStore();
   const [debouncedText] = useDebounce(text.trim(), DEBOUNCE_MS);
-  // "Show results" lists every dish in the radius, even with no text and no other filter.
+  // "Show results" lists dishes in the radius, even with no text and no other filter.
   const [hasRequestedResults, setHasRequestedResults] = useState(false);
 
   const q = text && debouncedText ? debouncedText : undefined;

@@ -31,8 +31,10 @@ export function useSearchResults(target: SearchTarget, params: SearchParams): Re
   const isDishSearch = target === "dish";
   // An offer type excludes the dishes that are only on a menu.
   const includesMenuItems = isDishSearch && !params.type;
+  // Without `q`, the nearest restaurant's whole menu would fill the list.
+  const menuItemParams = { ...params, onePerRestaurant: !params.q };
   const offersQuery = useOffersQuery(params, { enabled: isDishSearch, keepsPreviousData: true });
-  const menuItemsQuery = useMenuItemsQuery(params, { enabled: includesMenuItems, keepsPreviousData: true });
+  const menuItemsQuery = useMenuItemsQuery(menuItemParams, { enabled: includesMenuItems, keepsPreviousData: true });
   const restaurantsQuery = useRestaurantsQuery(params, { enabled: !isDishSearch, keepsPreviousData: true });
   const offers = useUnexpiredOffers(offersQuery.data);
 
