@@ -7,8 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from pjata.assistant import replies
 from pjata.assistant.prices import convert_to_lek
 from pjata.assistant.replies import Reply
+from pjata.categories.schemas import CategoryRead
 from pjata.categories.service import list_categories
 from pjata.core.schemas import MAX_PRICE_LEK
+from pjata.core.search import collect_stems
 from pjata.core.text import Language
 from pjata.geo.distance import Coordinates
 from pjata.geo.schemas import DEFAULT_RADIUS_KM, MAX_RADIUS_KM, NearbyParams
@@ -36,6 +38,11 @@ def build_search_params(intent: SearchIntent, origin: Coordinates) -> NearbyPara
     )
 
 
+def is_category_query(query: str, category: CategoryRead) -> bool:
+    """Return whether every stem of `query` is in the category's name, which is true of an empty query."""
+    return collect_stems(query) <= collect_stems(category.name["sq"]) | collect_stems(category.name["en"])
+
+
 async def find_results(
     session: AsyncSession, params: NearbyParams, is_daily_dish: bool, now: datetime
 ) -> tuple[list[OfferSummary], list[MenuItemSummary]]:
@@ -43,8 +50,11 @@ async def find_results(
     if is_daily_dish or params.type:
         return offers.items, []
     menu_item_params = NearbyMenuItemParams(**dict(params), one_per_restaurant=not params.q)
+    # Each offer can replace its menu item.
+    menu_item_params.limit += len(offers.items)
     menu_items = await list_nearby_menu_items(session, menu_item_params, now)
-    return offers.items, menu_items.items
+    offered_ids = {offer.menu_item_id for offer in offers.items}
+    return offers.items, [item for item in menu_items.items if item.id not in offered_ids][: params.limit]
 
 
 async def answer_search(
@@ -53,11 +63,11 @@ async def answer_search(
     if origin is None:
         return Reply(replies.ORIGIN_REQUIRED[language])
     params = build_search_params(intent, origin)
-    category_ids = [category.id for category in await list_categories(session) if category.slug == intent.category]
+    category = next((category for category in await list_categories(session) if category.slug == intent.category), None)
+    attempts = [params] if params.q or category is None else []
     # "Seafood" may be in the name of no dish or section, and is then found by the restaurant's category.
-    attempts = [params] if params.q or not category_ids else []
-    if category_ids:
-        attempts.append(params.model_copy(update={"q": "", "category": category_ids}))
+    if category and is_category_query(params.q, category):
+        attempts.append(params.model_copy(update={"q": "", "category": [category.id]}))
 
     for attempt in attempts:
         offers, menu_items = await find_results(session, attempt, intent.is_daily_dish, now)

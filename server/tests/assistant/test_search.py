@@ -1,3 +1,5 @@
+from uuid import UUID
+
 import pytest
 
 from pjata.integrations.assistant_model import SearchIntent
@@ -45,12 +47,44 @@ async def test_applies_filter(
     assert list_card_ids(reply) == [str(offer.id)]
 
 
-async def test_uses_category_when_no_name_matches(diner_client, send_message, section, create_menu_item):
+async def test_finds_menu_item_by_section_name(diner_client, send_message, section, create_menu_item):
     menu_item = await create_menu_item(section, name={"sq": "Margarita", "en": "Margherita"})
 
     reply = await send_message(diner_client, "Pizza near me", **TIRANA_CENTRE)
 
     assert list_card_ids(reply) == [str(menu_item.id)]
+
+
+@pytest.fixture
+async def seafood_menu_item(create_restaurant, category_ids, create_section, create_menu_item):
+    restaurant = await create_restaurant(category_ids=[category_ids["seafood"]])
+    section = await create_section(restaurant, name={"sq": "Peshk", "en": "Fish"})
+    return await create_menu_item(section, name={"sq": "Levrek", "en": "Sea bass"})
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_count"),
+    [(None, 1), ("Seafood", 1), ("frutë deti", 1), ("oktapod", 0), ("seafood risotto", 0)],
+)
+async def test_falls_back_to_category_unless_query_names_dish(
+    diner_client, send_message, model_mock, seafood_menu_item, query, expected_count
+):
+    model_mock.return_value = SearchIntent(kind="search", query=query, category="seafood")
+
+    reply = await send_message(diner_client, **TIRANA_CENTRE)
+
+    assert len(reply["menuItems"]) == expected_count
+
+
+async def test_offer_replaces_its_menu_item(
+    diner_client, send_message, restaurant, section, create_offer, create_menu_item
+):
+    offered_item, *other_items = [await create_menu_item(section, id=UUID(int=index)) for index in range(4)]
+    offer = await create_offer(restaurant, menu_item_id=offered_item.id)
+
+    reply = await send_message(diner_client, "Ku ka margarita?", **TIRANA_CENTRE)
+
+    assert list_card_ids(reply) == [str(card.id) for card in [offer, *other_items]]
 
 
 async def test_distance_is_measured_from_request_origin(diner_client, send_message, restaurant, create_offer):
