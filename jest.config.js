@@ -9,6 +9,8 @@ function buildProject(platform, testMatch) {
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src", "<rootDir>/scripts"],
     testMatch,
+    // StatusBar keeps its last immediate across tests. Node's event loop hangs once it has cleared a fake one.
+    fakeTimers: { doNotFake: ["setImmediate", "clearImmediate"] },
     setupFilesAfterEnv: ["<rootDir>/src/testing/mockNativeModules.ts", "<rootDir>/src/testing/resetState.ts"],
     transformIgnorePatterns: [nodeModulesPattern.replace("(?!(", `(?!(${ESM_PACKAGES.join("|")}|`), ...otherPatterns],
   };

@@ -6,6 +6,8 @@ import { renderWithProviders } from "@/testing/renderWithProviders";
 
 import { OfferCard } from "./OfferCard";
 
+beforeAll(() => jest.useFakeTimers());
+
 it("renders the discount percentage", async () => {
   await renderWithProviders(<OfferCard offer={buildOffer({ discountPercent: 30 })} />);
 

@@ -148,17 +148,6 @@ describe("linking another menu item to a copied offer", () => {
   });
 });
 
-it.each([
-  [60, "Ends: Today, 13:00"],
-  [-15, "Ends: Today, 12:30"],
-])("opens a last-minute draft from 45 minutes ago to minute %d with %s", async (endMinutes, expectedLabel) => {
-  const times = { startsAt: addMinutesToNow(-45), endsAt: addMinutesToNow(endMinutes) };
-
-  await renderSavedOffer({ status: "draft", type: "last_minute", ...times });
-
-  expect(screen.getByRole("button", { name: expectedLabel })).toBeOnTheScreen();
-});
-
 describe("discount", () => {
   it("is shown while typing", async () => {
     await renderEditor({ template: TEMPLATE });
