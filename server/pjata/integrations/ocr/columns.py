@@ -30,6 +30,9 @@ def find_gutters(words: list[Word]) -> list[int]:
     """Return the x of each vertical gap that few words cross and that has names and prices on both sides."""
     prices = [word.box for word in words if split_prices(word.text)[1]]
     names = [word.box for word in words if NAME_WORD_PATTERN.match(word.text)]
+    # A title often crosses the true gutter, and must not make a gap inside the longest row score as well.
+    first_price_top = min((box.top for box in prices), default=0)
+    body_words = [word for word in words if word.box.bottom > first_price_top]
 
     def count_rows(x: int) -> int:
         """Estimate the row count of the shorter column."""
@@ -38,7 +41,7 @@ def find_gutters(words: list[Word]) -> list[int]:
         return min(left_counts + right_counts)
 
     def score_gutter(x: int) -> float:
-        return count_rows(x) / (1 + len(list_crossing_boxes(words, x)))
+        return count_rows(x) / (1 + len(list_crossing_boxes(body_words, x)))
 
     text_height = round(median([box.height for box in names] or [0]))
     min_row_count = max(MIN_ROWS_PER_COLUMN, len(prices) / 8)

@@ -48,8 +48,9 @@ def find_components(foreground: Image.Image) -> list[Component]:
 
 
 def get_glyph_height(components: list[Component]) -> float:
-    heights = [component.box.height for component in components if component.box.height >= MIN_GLYPH_HEIGHT]
-    return median(heights or [MIN_GLYPH_HEIGHT])
+    """Leader dots can outnumber the letters. Unlike most letters, a dot has only one run in each row."""
+    heights = [component.box.height for component in components if len(component.runs) > 1.2 * component.box.height]
+    return median([height for height in heights if height >= MIN_GLYPH_HEIGHT] or [MIN_GLYPH_HEIGHT])
 
 
 def erase_non_text(foreground: Image.Image, components: list[Component], glyph_height: float) -> Image.Image:

@@ -1,6 +1,8 @@
 """Converts a photo of a menu to level black text on white, at the size that Tesseract reads best."""
 
-from math import ceil
+from collections.abc import Iterable
+from itertools import product
+from math import atan, ceil, degrees, radians, tan
 
 import numpy as np
 from PIL import Image, ImageChops, ImageFilter, ImageOps
@@ -14,9 +16,16 @@ BACKGROUND_REDUCTION = 12
 MIN_CONTRAST = 50
 # The fractions of the local contrast that map to pure background and to pure foreground.
 CONTRAST_RANGE = (0.12, 0.85)
-MAX_SKEW_DEGREES = 12
+MAX_SKEW_SLOPE = tan(radians(12))
+MAX_PERSPECTIVE_SLOPE = tan(radians(7))
+COARSE_SLOPE_STEP = 0.008
+FINE_SLOPE_STEP = 0.0015
+SAMPLE_STRIDE = 8
 TARGET_GLYPH_HEIGHT = 26
 MAX_UPSCALE_FACTOR = 2
+
+# The slope of the text lines at the top and at the bottom of an image. Perspective makes them differ.
+EdgeSlopes = tuple[float, float]
 
 
 def preprocess_image(image: Image.Image) -> Image.Image:
@@ -44,26 +53,44 @@ def extract_foreground(grayscale: Image.Image) -> Image.Image:
     return Image.fromarray(np.interp(ratio, CONTRAST_RANGE, (0, 255)).astype(np.uint8))
 
 
-def estimate_slope(foreground: Image.Image) -> float:
-    """Return the slope of the text lines: the one along which foreground pixels concentrate in the fewest rows."""
-    ys, xs = np.nonzero(np.asarray(foreground)[:, ::4] > FOREGROUND_THRESHOLD)
-
-    def score_slope(slope: float) -> int:
-        row_counts = np.bincount((ys - slope * xs * 4 + foreground.width).astype(int))
-        return int(np.square(row_counts[4:] - row_counts[:-4]).sum())
-
-    degrees = sorted(np.linspace(-MAX_SKEW_DEGREES, MAX_SKEW_DEGREES, 20 * MAX_SKEW_DEGREES + 1), key=abs)
-    return float(max(np.tan(np.radians(degrees)), key=score_slope))
-
-
 def correct_skew(foreground: Image.Image) -> Image.Image:
-    angle = np.degrees(np.arctan(estimate_slope(foreground)))
-    rotated = foreground.rotate(angle, Resampling.BICUBIC, expand=True)
-    # Perspective leaves a slope that changes from top to bottom. Each half gives its value at that half's centre.
+    uniform_slopes = [(slope, slope) for slope in list_slopes(0, MAX_SKEW_SLOPE, FINE_SLOPE_STEP)]
+    slope, _ = select_slopes(foreground, uniform_slopes)
+    rotated = foreground.rotate(degrees(atan(slope)), Resampling.BICUBIC, expand=True)
     width, height = rotated.size
-    upper_slope = estimate_slope(rotated.crop((0, 0, width, height // 2)))
-    lower_slope = estimate_slope(rotated.crop((0, height // 2, width, height)))
-    top_offset = (1.5 * upper_slope - 0.5 * lower_slope) * width / 2
-    bottom_offset = (1.5 * lower_slope - 0.5 * upper_slope) * width / 2
+    top_offset, bottom_offset = (slope * width / 2 for slope in estimate_perspective(rotated))
     corners = (0, -top_offset, 0, height - bottom_offset, width, height + bottom_offset, width, top_offset)
     return rotated.transform(rotated.size, Image.Transform.QUAD, corners, Resampling.BICUBIC)
+
+
+def estimate_perspective(foreground: Image.Image) -> EdgeSlopes:
+    """Search a coarse grid of slopes, then a fine grid around the best pair."""
+    # On a wide image, larger slopes would compress one side into a few rows, and so score highest.
+    max_slope = MAX_PERSPECTIVE_SLOPE * min(foreground.height / foreground.width, 1)
+    slopes = (0.0, 0.0)
+    for radius, step in ((max_slope, COARSE_SLOPE_STEP), (1.5 * COARSE_SLOPE_STEP, FINE_SLOPE_STEP)):
+        top_slopes, bottom_slopes = (list_slopes(slope, radius, step) for slope in slopes)
+        slopes = select_slopes(foreground, product(top_slopes, bottom_slopes))
+    return slopes
+
+
+def list_slopes(center: float, radius: float, step: float) -> list[float]:
+    """Sorted by distance from `center`, which therefore wins a tie."""
+    step_count = round(radius / step)
+    return [center + index * step for index in sorted(range(-step_count, step_count + 1), key=abs)]
+
+
+def select_slopes(foreground: Image.Image, candidates: Iterable[EdgeSlopes]) -> EdgeSlopes:
+    """Return the candidate along which foreground pixels concentrate in the fewest rows."""
+    ys, xs = np.nonzero(np.asarray(foreground)[:, ::SAMPLE_STRIDE] > FOREGROUND_THRESHOLD)
+    center_distances = xs * SAMPLE_STRIDE - foreground.width / 2
+    bottom_weights = center_distances * ys / foreground.height
+    top_weights = center_distances - bottom_weights
+
+    def score_slopes(slopes: EdgeSlopes) -> int:
+        top_slope, bottom_slope = slopes
+        rows = ys - top_slope * top_weights - bottom_slope * bottom_weights
+        row_counts = np.bincount((rows + foreground.width).astype(int))
+        return int(np.square(row_counts[4:] - row_counts[:-4]).sum())
+
+    return max(candidates, key=score_slopes)

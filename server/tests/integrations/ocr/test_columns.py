@@ -26,6 +26,14 @@ def test_gutter_has_names_and_prices_on_both_sides(text_by_left, expected_gutter
     assert find_gutters(build_rows(text_by_left)) == expected_gutters
 
 
+def test_title_across_gutter_does_not_move_it_into_longest_row():
+    title = Word("Bujtina", Box(400, 0, 700, 30), 95)
+    longest_row = [Word("Tavë", Box(0, 250, 330, 280), 95), Word("650", Box(350, 250, 420, 280), 95)]
+    rows = build_rows({0: "Byrek", 150: "100", 600: "Lakror", 750: "300"}, top=100)
+
+    assert find_gutters([title, *rows, *longest_row]) == [570]
+
+
 def test_heading_across_columns_is_read_between_its_neighbors():
     row = {0: "Byrek", 300: "100", 500: "Lakror", 800: "300"}
     words = [*build_rows(row), Word("Sallata", Box(400, 200, 550, 230), 95), *build_rows(row, top=300)]
