@@ -18,6 +18,10 @@ class Box(NamedTuple):
     def height(self) -> int:
         return self.bottom - self.top
 
+    def overlaps(self, other: "Box") -> bool:
+        overlaps_horizontally = self.left < other.right and other.left < self.right
+        return overlaps_horizontally and self.top < other.bottom and other.top < self.bottom
+
 
 @dataclass(frozen=True)
 class Word:

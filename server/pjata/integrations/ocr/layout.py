@@ -25,6 +25,7 @@ class NameStyle:
     font_size: float
     gap_above: float
     is_uppercase: bool
+    has_price: bool
 
 
 @dataclass
@@ -83,6 +84,7 @@ def measure_name_style(lines: list[Line], gaps: list[int]) -> NameStyle:
         font_size=median_low(lines[index].font_size for index in name_indexes),
         gap_above=median_low(gaps[index] for index in name_indexes),
         is_uppercase=sum(lines[index].text.isupper() for index in name_indexes) > len(name_indexes) / 2,
+        has_price=sum(bool(lines[index].prices) for index in name_indexes) > len(name_indexes) / 2,
     )
 
 
@@ -96,7 +98,9 @@ def classify_line(line: Line, gap_above: int, entry: Entry | None, style: NameSt
     is_lowercase = line.text[0].islower() or line.text[0] == "("
     is_list = ", " in line.text
     if line.prices:
-        if entry is None or entry.prices or not (is_smaller or is_lowercase):
+        # Where names have their price on the same line, size alone is too inexact to make this a description.
+        continues_entry = is_lowercase or (is_smaller and (is_list or not style.has_price))
+        if entry is None or entry.prices or not continues_entry:
             return LineRole.NAME
         return LineRole.DESCRIPTION if is_smaller or is_list else LineRole.NAME_CONTINUATION
     if list_column_sizes(line.text):
@@ -126,7 +130,7 @@ def build_items(section: Section, entry: Entry) -> list[RecognizedItem]:
         name = entry.name
         if price.unit:
             name += f" / {price.unit}"
-        elif len(entry.prices) > 1:
+        elif price.size or len(entry.prices) > 1:
             column_size = section.sizes[index] if len(section.sizes) == len(entry.prices) else index + 1
             name += f" ({price.size or column_size})"
         items.append(

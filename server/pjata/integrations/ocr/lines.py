@@ -5,11 +5,11 @@ from dataclasses import dataclass, replace
 from statistics import median
 
 from pjata.core.text import normalize_line
+from pjata.integrations.ocr.digits import MIN_PRICE_CONFIDENCE
 from pjata.integrations.ocr.geometry import Box, Word, merge_boxes
 from pjata.integrations.ocr.prices import SIZE_PATTERN, Price, is_plausible_price, split_prices
 from pjata.integrations.ocr.words import LETTERS_PATTERN, join_phrases, remove_noise, split_phrases
 
-MIN_PRICE_CONFIDENCE = 65
 MIN_TEXT_CONFIDENCE = 50
 # A phone number, opening hours or an address.
 CONTACT_PATTERN = re.compile(

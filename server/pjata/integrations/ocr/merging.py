@@ -3,13 +3,18 @@
 import re
 from dataclasses import replace
 from difflib import SequenceMatcher
-from itertools import groupby
+from itertools import product
 
+from pjata.integrations.ocr.digits import DISPUTED_CONFIDENCE
 from pjata.integrations.ocr.geometry import Word, merge_boxes
 
-ENGLISH_ONLY_PATTERN = re.compile(r"[/&%+€wW]")
-# The English model has a q, but tends to read it as g.
-ALBANIAN_ONLY_PATTERN = re.compile(r"[ëËçÇq]")
+ENGLISH_ONLY_PATTERN = re.compile(r"[/|&%+*€wW]")
+# What the English model reads for each Albanian letter. It has a q, but tends to read it as g.
+ENGLISH_SUBSTITUTES = {"ë": "eé", "Ë": "EÉ", "ç": "cg¢", "Ç": "CG€", "q": "g", "Q": "G"}
+FOREIGN_CHARACTER_PATTERN = re.compile(r"[^ -~ëËçÇ]")
+# A round number or one digit, at the start of a word. Other digits are often misread letters: "4501" for "450L".
+NUMBER_PATTERN = re.compile(r"(?<![^ (])(?:[1-9]\d*0|[02-8])(?![\dOo])")
+MAX_WORD_OFFSET = 3
 
 
 def merge_readings(albanian_lines: list[list[Word]], english_lines: list[list[Word]]) -> list[list[Word]]:
@@ -27,44 +32,62 @@ def find_same_line(line: list[Word], candidates: list[list[Word]]) -> list[Word]
     return line
 
 
-def merge_line(albanian_words: list[Word], english_words: list[Word]) -> list[Word]:
-    albanian, english = split_characters(albanian_words), split_characters(english_words)
-    matcher = SequenceMatcher(a=join_text(albanian), b=join_text(english), autojunk=False)
-    characters = []
-    for tag, start, end, english_start, english_end in matcher.get_opcodes():
-        albanian_part, english_part = albanian[start:end], english[english_start:english_end]
-        if tag == "equal":
-            pairs = zip(albanian_part, english_part, strict=True)
-            characters += [max(pair, key=lambda character: character.confidence) for pair in pairs]
-        else:
-            is_english_better = get_confidence(english, english_start) > get_confidence(albanian, start)
-            characters += select_part(albanian_part, english_part, is_english_better)
-    groups = groupby(characters, lambda character: character.text == " ")
-    return [join_characters(list(group)) for is_space, group in groups if not is_space]
+def merge_line(albanian: list[Word], english: list[Word]) -> list[Word]:
+    """Split the line wherever both readings start a word, and select one reading of each part.
+
+    A part is never combined from both, which could turn "700 L" and "7OOL" into "70OL".
+    """
+    words = []
+    albanian_start = english_start = 0
+    for albanian_index, english_index in product(range(len(albanian)), range(len(english))):
+        is_aligned = abs(albanian[albanian_index].box.left - english[english_index].box.left) <= MAX_WORD_OFFSET
+        if is_aligned and albanian_index > albanian_start and english_index > english_start:
+            words += select_part(albanian[albanian_start:albanian_index], english[english_start:english_index])
+            albanian_start, english_start = albanian_index, english_index
+    return words + select_part(albanian[albanian_start:], english[english_start:])
 
 
-def select_part(albanian: list[Word], english: list[Word], is_english_better: bool) -> list[Word]:
-    """Take the characters that only one model can read, or else those of the more confident model."""
-    if ENGLISH_ONLY_PATTERN.search(join_text(english)):
-        return english
-    if ALBANIAN_ONLY_PATTERN.search(join_text(albanian)) or not join_text(english).isascii():
+def select_part(albanian: list[Word], english: list[Word]) -> list[Word]:
+    """Prefer the characters that only the English model has, then a number, then the more confident model."""
+    albanian_text = join_text(albanian)
+    english = restore_albanian_letters(english, albanian_text)
+    english_text = join_text(english)
+    if english_text in ("|", "1") and albanian_text in ("i", "I", "l"):
         return albanian
-    return english if is_english_better else albanian
+    if ENGLISH_ONLY_PATTERN.search(english_text):
+        return english
+    albanian_numbers, english_numbers = list_numbers(albanian_text), list_numbers(english_text)
+    if is_disputed(albanian_numbers, english_numbers):
+        return [replace(word, confidence=DISPUTED_CONFIDENCE) for word in english]
+    if albanian_numbers != english_numbers:
+        return english if english_numbers else albanian
+    is_english_better = get_confidence(english) > get_confidence(albanian)
+    return english if is_english_better and not FOREIGN_CHARACTER_PATTERN.search(english_text) else albanian
 
 
-def split_characters(words: list[Word]) -> list[Word]:
-    """Each character keeps the box and the confidence of its word."""
-    return [replace(word, text=character) for word in words for character in f"{word.text} "]
+def list_numbers(text: str) -> list[str]:
+    return NUMBER_PATTERN.findall(re.sub("[.,]", "", text))
 
 
-def get_confidence(characters: list[Word], index: int) -> float:
-    return characters[min(index, len(characters) - 1)].confidence
+def is_disputed(albanian_numbers: list[str], english_numbers: list[str]) -> bool:
+    """The Albanian model often reads a leading 3 as 8, so that difference is no reason for doubt."""
+    pairs = zip(albanian_numbers, english_numbers, strict=False)
+    return any(english not in (albanian, re.sub("^8", "3", albanian)) for albanian, english in pairs)
 
 
-def join_text(characters: list[Word]) -> str:
-    return "".join(character.text for character in characters)
+def restore_albanian_letters(english: list[Word], albanian_text: str) -> list[Word]:
+    characters = list(join_text(english))
+    matcher = SequenceMatcher(a=join_text(english), b=albanian_text, autojunk=False)
+    for _, start, end, albanian_start, albanian_end in matcher.get_opcodes():
+        for index, letter in zip(range(start, end), albanian_text[albanian_start:albanian_end], strict=False):
+            if characters[index] in ENGLISH_SUBSTITUTES.get(letter, ""):
+                characters[index] = letter
+    return [replace(word, text=text) for word, text in zip(english, "".join(characters).split(), strict=True)]
 
 
-def join_characters(characters: list[Word]) -> Word:
-    box = merge_boxes([character.box for character in characters])
-    return Word(join_text(characters), box, min(character.confidence for character in characters))
+def get_confidence(words: list[Word]) -> float:
+    return min(word.confidence for word in words)
+
+
+def join_text(words: list[Word]) -> str:
+    return " ".join(word.text for word in words)

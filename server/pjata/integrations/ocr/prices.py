@@ -23,7 +23,7 @@ SIZE = (
     r"\b(?:(?:[ei] )?(?:vog[eë]l|mes[eë]?me?|madhe?)|normale?|familjare|got[eë]|shishe|teke|dopio"
     rf"|small|medium|large|glass|bottle|{DECIMAL} ?{UNIT})\b"
 )
-AMOUNT = r"(?P<amount>\d{1,2}[.,]\d{3}|\d{1,2} \d{3}|\d{2,6})(?:[.,]00)?"
+AMOUNT = r"(?P<amount>\d{1,2}[.,]\d{3}|\d{1,2} \d{3}|\d{2,6})(?:[.,]00|\.)?"
 LEK_PRICE_PATTERN = re.compile(
     rf"(?:(?<!\d\d )\b(?P<prefix>all|lek[eë]?) *|(?<!\w)(?<!\d[.,])){AMOUNT} *(?P<suffix>{LEK})?"
     rf"(?: ?(?:/|p[eë]r) ?(?!(?:\d\d+|\d[.,]\d{{3}}) ?l\b)(?P<unit>(?:{DECIMAL} ?)?{UNIT}))?$",
@@ -33,6 +33,8 @@ EURO_PRICE_PATTERN = re.compile(rf"\(?{EURO_PRICE}\)?$", re.IGNORECASE)
 BARE_EURO_PRICE_PATTERN = re.compile(r"(?<!\S)[1-9]\d?[.,]\d\d?$")
 SIZE_PATTERN = re.compile(SIZE, re.IGNORECASE)
 TRAILING_SIZE_PATTERN = re.compile(rf"\(?({SIZE})\)?$", re.IGNORECASE)
+# A label that follows a price: "750 L (2p)".
+PRICE_LABEL_PATTERN = re.compile(r" ?\(([^()]+)\)$")
 
 
 @dataclass(frozen=True)
@@ -51,6 +53,9 @@ EURO_ONLY_PRICE = Price(None, has_currency=True)
 def split_prices(text: str) -> tuple[str, list[Price]]:
     """Return the name and one price for each size. The list is empty when `text` does not end in a price."""
     text = text.strip(SEPARATORS)
+    name, prices = split_labeled_prices(text)
+    if prices:
+        return name, prices
     name, price = split_last_price(text)
     if price is None:
         name = BARE_EURO_PRICE_PATTERN.sub("", text).rstrip(SEPARATORS)
@@ -61,6 +66,18 @@ def split_prices(text: str) -> tuple[str, list[Price]]:
     # "Pica 600 1900" can be a misread "Pica 600 / 900".
     is_ambiguous = re.search(r"\d\d0$", name) and re.match(r" \d", text.removeprefix(name))
     return name, [replace(price, amount_lek=None) if is_ambiguous else price]
+
+
+def split_labeled_prices(text: str) -> tuple[str, list[Price]]:
+    """Read from the right: "Sepie 750 L (2p) | 1500 L (4p)". Without a currency, the number is part of the name."""
+    prices: list[Price] = []
+    while match := PRICE_LABEL_PATTERN.search(text):
+        name, price = split_last_price(text[: match.start()])
+        if price is None or not price.has_currency or EURO_PRICE_PATTERN.search(match[1]):
+            break
+        text, prices = name, [replace(price, size=match[1]), *prices]
+    # In "Pica 500 / 800 L (30/40cm)", the label does not belong to the last price alone.
+    return text, [] if split_last_price(text)[1] else prices
 
 
 def split_last_price(text: str) -> tuple[str, Price | None]:

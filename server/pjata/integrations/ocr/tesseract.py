@@ -3,21 +3,24 @@
 import os
 from collections import defaultdict
 from enum import IntEnum
+from itertools import chain
 
 import pytesseract
 from PIL import Image, ImageOps
 
 from pjata.integrations.ocr.columns import list_regions
+from pjata.integrations.ocr.digits import confirm_numbers, is_doubtful_amount, resolve_amount
 from pjata.integrations.ocr.geometry import Box, Word
 from pjata.integrations.ocr.layout import parse_menu
 from pjata.integrations.ocr.merging import merge_readings
 from pjata.integrations.ocr.preprocessing import preprocess_image
-from pjata.integrations.ocr.words import confirm_numbers
 from pjata.integrations.scan_results import RecognizedItem, ScanError, ScanErrorCode
 
 LANGUAGES = ("sqi", "eng")
 PASS_TIMEOUT_SECONDS = 35
 REGION_GAP = 24
+WORD_MARGIN = 3
+PRICE_CHARACTERS = "0123456789L"
 
 # Tesseract's OpenMP threads busy-wait, which makes it many times slower on a machine with other load.
 os.environ["OMP_THREAD_LIMIT"] = "1"
@@ -46,7 +49,26 @@ def recognize_menu(image: Image.Image) -> list[RecognizedItem]:
     column = stack_regions(page, list_regions(words, Box(0, 0, *page.size)))
     albanian_lines = recognize_lines(column, SegmentationMode.SINGLE_BLOCK, "sqi")
     english_lines = recognize_lines(column, SegmentationMode.SINGLE_BLOCK, "eng")
-    return parse_menu(confirm_numbers(merge_readings(albanian_lines, english_lines), words))
+    word_lines = confirm_numbers(merge_readings(albanian_lines, english_lines), words)
+    return parse_menu(reread_doubtful_amounts(column, word_lines))
+
+
+def reread_doubtful_amounts(column: Image.Image, word_lines: list[list[Word]]) -> list[list[Word]]:
+    """Each language reads the doubtful amounts again, alone on the page and restricted to `PRICE_CHARACTERS`."""
+    boxes = [word.box for words in word_lines for word in words if is_doubtful_amount(word)]
+    if not boxes:
+        return word_lines
+    image = Image.new("L", column.size, "white")
+    for left, top, right, bottom in boxes:
+        area = (left - WORD_MARGIN, top - WORD_MARGIN, right + WORD_MARGIN, bottom + WORD_MARGIN)
+        image.paste(column.crop(area), area)
+    readings = [
+        list(chain(*recognize_lines(image, SegmentationMode.SINGLE_BLOCK, language, characters=PRICE_CHARACTERS)))
+        for language in LANGUAGES
+    ]
+    return [
+        [resolve_amount(word, readings) if is_doubtful_amount(word) else word for word in words] for words in word_lines
+    ]
 
 
 def stack_regions(page: Image.Image, regions: list[Box]) -> Image.Image:
@@ -62,13 +84,19 @@ def stack_regions(page: Image.Image, regions: list[Box]) -> Image.Image:
 
 
 def recognize_lines(
-    image: Image.Image, mode: SegmentationMode, language: str, timeout_seconds: float | None = None
+    image: Image.Image,
+    mode: SegmentationMode,
+    language: str,
+    timeout_seconds: float | None = None,
+    characters: str = "",
 ) -> list[list[Word]]:
+    """`characters`, unless empty, restricts the alphabet."""
+    alphabet_option = f" -c tessedit_char_whitelist={characters}" if characters else ""
     try:
         table = pytesseract.image_to_data(
             image,
             lang=language,
-            config=f"--psm {mode} --dpi 300",
+            config=f"--psm {mode} --dpi 300{alphabet_option}",
             output_type=pytesseract.Output.DICT,
             timeout=timeout_seconds or PASS_TIMEOUT_SECONDS,
         )

@@ -1,43 +1,34 @@
 """Cleans and joins the words of one recognized line."""
 
 import re
-from collections import Counter
-from dataclasses import replace
 from itertools import pairwise
 from statistics import mean, median_low
 
 from pjata.integrations.ocr.geometry import Word
-from pjata.integrations.ocr.prices import WIDE_GAP
+from pjata.integrations.ocr.prices import LEK, WIDE_GAP
 
 MIN_PHRASE_CONFIDENCE = 70
-LETTERS_PATTERN = re.compile(r"[^\W\d]{3,}")
+LETTERS_PATTERN = re.compile(rf"(?<![^\W\d])(?!{LEK})[^\W\d]{{3,}}", re.IGNORECASE)
+NAME_END = r"(?= [ \d–—-])"
 # Characters that look alike, in contexts that leave only one reading.
 CORRECTIONS = {
-    r"(?<=[1-9])O(?=[\dO]*L?\b)": "0",
+    # Amounts and units.
+    r"(?<=[1-9])O(?=L?\b)": "0",
     r"(?<=\d)( ?)m[iI1!]l?(?!\w)": r"\1ml",
+    r"(?<=\d)( ?k?)q(?=r?\b)": r"\1g",
+    r"(?<=\d[.,]\d )[1I|](?= )": "l",
+    r"(?<=\d0)( ?L ?/ ?)\w[\d.,]*[E€]$": r"\1",
+    # The article I and Roman numerals.
     r"(?<=[A-ZËÇ] )\|(?= [A-ZËÇ])": "I",
+    r"(?<=[^\W\d] )\|(?= [ –—-])": "I",
+    rf"(?<=\w )[Il|]{{2}}{NAME_END}": "II",
+    rf"(?<=\w )[Il|]{{3}}{NAME_END}": "III",
+    # The separator after a price.
     r"(?<=\d0)( ?L ?| )(?:[Il)] (?=\d\d)|[17] (?=\d{4}))": r"\1 / ",
     r"(?<=\d0)( ?L)[17] (?=\d\d)": r"\1 / ",
+    r"(?<=\d0)( ?L)[iIl](?=cop|kg|porcion)": r"\1/",
+    r"(?<=\) )[1IlJ)] (?=\d+0 ?L \()": "/ ",
 }
-
-
-def confirm_numbers(word_lines: list[list[Word]], first_pass_words: list[Word]) -> list[list[Word]]:
-    """Give full confidence to each number that the first pass read at least as often.
-
-    Tesseract's own confidence also counts the spaces, so it is often low for a correctly read "450 L".
-    """
-    counts = Counter(number for words in word_lines for word in words for number in list_numbers(word))
-    first_pass_counts = Counter(number for word in first_pass_words for number in list_numbers(word))
-
-    def is_confirmed(word: Word) -> bool:
-        numbers = list_numbers(word)
-        return bool(numbers) and all(first_pass_counts[number] >= counts[number] for number in numbers)
-
-    return [[replace(word, confidence=100) if is_confirmed(word) else word for word in words] for words in word_lines]
-
-
-def list_numbers(word: Word) -> list[str]:
-    return re.findall(r"\d+", word.text)
 
 
 def split_phrases(words: list[Word]) -> list[list[Word]]:

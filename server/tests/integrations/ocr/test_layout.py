@@ -2,10 +2,10 @@ import re
 
 import pytest
 
+from pjata.integrations.ocr.digits import confirm_numbers
 from pjata.integrations.ocr.geometry import Box, Word
 from pjata.integrations.ocr.layout import parse_menu
 from pjata.integrations.ocr.merging import merge_readings
-from pjata.integrations.ocr.words import confirm_numbers
 
 HEADING = 44
 BODY = 30
@@ -52,6 +52,10 @@ def list_names_and_prices(items):
         ("Koce", "1200 Lekë", 1200),
         ("Koce", "ALL 1200", 1200),
         ("Çaj mali", "9OL", 90),
+        ("Salep", "150. L", 150),
+        ("Sallatë", "450 L (4.5€)", 450),
+        ("Sallatë", "600L / GE", 600),
+        ("7up", "150 Lekë", 150),
     ],
 )
 def test_line_gives_whole_name_and_price(name, separator, price_text, expected_price):
@@ -60,7 +64,11 @@ def test_line_gives_whole_name_and_price(name, separator, price_text, expected_p
 
 @pytest.mark.parametrize(
     ("text", "expected"),
-    [("Levrek 700 L / 100g", ("Levrek / 100g", 700)), ("Mish qengji 2200L/kg", ("Mish qengji / kg", 2200))],
+    [
+        ("Levrek 700 L / 100g", ("Levrek / 100g", 700)),
+        ("Mish qengji 2200L/kg", ("Mish qengji / kg", 2200)),
+        ("Qebap 120 Licopë", ("Qebap / copë", 120)),
+    ],
 )
 def test_price_unit_is_kept_in_name(text, expected):
     assert list_names_and_prices(parse_rows(text)) == [expected]
@@ -74,6 +82,8 @@ def test_price_unit_is_kept_in_name(text, expected):
         (["Pica 500 ALL 800 ALL"], ["1", "2"]),
         (["Pica     500     800"], ["1", "2"]),
         (["Pica e vogël 500 / e madhe 800"], ["e vogël", "e madhe"]),
+        (["Pica 500 L (2p) | 800 L (4p)"], ["2p", "4p"]),
+        (["Pica 500 L (teke) 1 800 L (dopio)"], ["teke", "dopio"]),
         (["Pica 30cm 500L 40cm 800L"], ["30cm", "40cm"]),
         (["         E vogël    E madhe", "Pica     500     800"], ["E vogël", "E madhe"]),
     ],
@@ -82,6 +92,32 @@ def test_two_sizes_give_one_item_each(rows, expected_sizes):
     first_size, second_size = expected_sizes
 
     assert list_names_and_prices(parse_rows(*rows)) == [(f"Pica ({first_size})", 500), (f"Pica ({second_size})", 800)]
+
+
+def test_label_after_price_is_kept_in_name():
+    assert list_names_and_prices(parse_rows("Merlot 400 L (gotë)")) == [("Merlot (gotë)", 400)]
+
+
+def test_label_of_several_prices_leaves_price_empty():
+    items = parse_rows("Byrek 100", "Lakror 300", "Pica 500 / 800 L (30/40cm)")
+
+    assert list_names_and_prices(items)[-1] == ("Pica 500 / 800 L (30/40cm)", None)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_name"),
+    [
+        ("Troftë |     900", "Troftë I"),
+        ("Troftë Il 900", "Troftë II"),
+        ("Troftë lll – 900", "Troftë III"),
+        ("Troftë | 900", "Troftë"),
+        ("Pica Il Forno 900", "Pica Il Forno"),
+        ("Troftë 1kq 900", "Troftë 1kg"),
+        ("Birrë 0,5 |     300", "Birrë 0,5 l"),
+    ],
+)
+def test_misread_character_is_corrected_by_context(text, expected_name):
+    assert [item.name for item in parse_rows(text)] == [expected_name]
 
 
 @pytest.mark.parametrize("price_text", ["4.5€", "€ 12", "50 euro", "100 EUR", "8,50"])
@@ -153,6 +189,12 @@ def test_description_belongs_to_item_above(rows):
     _first_item, item = parse_rows("Byrek 100", *rows)
 
     assert (item.name, item.description.lower(), item.price_lek) == ("Lakror", "presh dhe kos", 300)
+
+
+def test_small_line_with_price_is_a_name_where_names_have_prices():
+    items = parse_rows("Byrek 100", "Lakror 300", "Fli 400", "Mish në hell", ("Turshi 200", SMALL))
+
+    assert list_names_and_prices(items)[-2:] == [("Mish në hell", None), ("Turshi", 200)]
 
 
 def test_wrapped_name_is_joined():

@@ -2,13 +2,14 @@ import os
 from random import Random
 
 import pytest
-from PIL import Image, ImageFont
+from PIL import Image, ImageDraw, ImageFont
 
 from benchmarks.scans.dataset import SourceItem, SourceMenu
 from benchmarks.scans.distortions import shrink_page, simulate_camera
 from benchmarks.scans.rendering import FONT_SIZE, PALETTES, PageStyle, PriceLayout, render_page
 from pjata.integrations.ocr import tesseract
-from pjata.integrations.ocr.tesseract import is_tesseract_installed, recognize_menu
+from pjata.integrations.ocr.geometry import Box, Word
+from pjata.integrations.ocr.tesseract import is_tesseract_installed, recognize_menu, reread_doubtful_amounts
 from pjata.integrations.scan_results import ScanError
 
 requires_tesseract = pytest.mark.skipif(
@@ -66,6 +67,16 @@ def test_reads_distorted_menu(distort_page):
 )
 def test_image_without_text_gives_no_items(image):
     assert recognize_menu(image) == []
+
+
+@requires_tesseract
+def test_amount_read_as_letters_is_reread_as_digits():
+    column = Image.new("L", (400, 100), "white")
+    draw = ImageDraw.Draw(column)
+    draw.text((200, 30), "500L", "black", font_size=36)
+    word = Word("SOOL", Box(*draw.textbbox((200, 30), "500L", font_size=36)), 90)
+
+    assert reread_doubtful_amounts(column, [[word]]) == [[Word("500L", word.box, 100)]]
 
 
 @requires_tesseract
