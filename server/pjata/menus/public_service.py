@@ -5,7 +5,7 @@ from datetime import datetime
 from itertools import groupby
 from uuid import UUID
 
-from sqlalchemy import Text, and_, any_, bindparam, cast, exists, func, select
+from sqlalchemy import Text, and_, any_, bindparam, cast, exists, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pjata.categories.models import Category
@@ -34,7 +34,6 @@ from pjata.restaurants.public_service import (
     build_restaurant_reference,
     fetch_public_rows,
     get_restaurant_profile,
-    join_to_restaurants,
 )
 
 # A PostgreSQL regular expression, in which \m and \M are the start and the end of a word.
@@ -93,13 +92,15 @@ def select_one_menu_item_per_restaurant(names: ParameterNames) -> AnySelect:
     # The category filter applies to the restaurant, and a pizzeria also serves salads.
     category_order = [MenuItem.search_text.like(any_(CATEGORY_PATTERNS)).desc()] if "category" in names else []
     # Ids are random, so the last sort key varies the dish, whereas most menus start with the same salad.
-    return join_to_restaurants(
+    menu_item = (
         select(*SUMMARY_COLUMNS)
         .join(sections, sections.c.id == MenuItem.section_id)
         .where(build_match_condition(names))
         .order_by(*category_order, sections.c.is_drink, MenuItem.photo_key.is_(None), MenuItem.id)
         .limit(1)
+        .lateral()
     )
+    return select(menu_item, *RESTAURANT_REFERENCE_COLUMNS).join_from(Restaurant, menu_item, true())
 
 
 async def list_nearby_menu_items(

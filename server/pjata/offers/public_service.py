@@ -23,7 +23,6 @@ from pjata.restaurants.public_service import (
     build_restaurant_reference,
     fetch_public_rows,
     get_restaurant_profile,
-    join_to_restaurants,
 )
 
 MENU_ITEM_PHOTO_KEY = select(MenuItem.photo_key).where(MenuItem.id == Offer.menu_item_id).scalar_subquery()
@@ -62,13 +61,7 @@ def build_offer_summary(row: AnyRow, origin: Coordinates | None, now: datetime) 
 
 
 def select_matching_offers(names: ParameterNames) -> AnySelect:
-    offers: AnySelect = select(*SUMMARY_COLUMNS).where(
-        Offer.restaurant_id == Restaurant.id, build_offer_condition(names)
-    )
-    offers = rank_name_matches_first(offers, Offer.search_text, names)
-    # The planner underestimates the active offers and would read them all. OFFSET 0 makes it start from the nearest
-    # restaurants. A search stays free to start from the trigram index.
-    return join_to_restaurants(offers if "q" in names else offers.offset(0))
+    return rank_name_matches_first(SUMMARY_SELECT.where(build_offer_condition(names)), Offer.search_text, names)
 
 
 async def list_nearby_offers(session: AsyncSession, params: NearbyOfferParams, now: datetime) -> Page[OfferSummary]:

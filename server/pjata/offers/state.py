@@ -3,7 +3,7 @@
 from datetime import datetime
 from typing import Protocol
 
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import ColumnElement, and_, func
 
 from pjata.core.database import build_enum_literal
 from pjata.offers.models import Offer, OfferStatus
@@ -35,4 +35,6 @@ def get_effective_status(offer: OfferSchedule, now: datetime) -> OfferStatus:
 
 
 def is_active_at(now: datetime | ColumnElement[datetime]) -> ColumnElement[bool]:
-    return and_(IS_PUBLISHED_OFFER, Offer.starts_at <= now, Offer.ends_at > now)
+    # Equals `ends_at > now`, for which the planner would discount the expired offers a second time, after the status.
+    ends_later = func.greatest(Offer.ends_at, now) != now
+    return and_(IS_PUBLISHED_OFFER, Offer.starts_at <= now, ends_later)

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select, true
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from pjata.core.errors import NotFoundError
@@ -57,12 +57,6 @@ def build_restaurant_summary(row: AnyRow, origin: Coordinates | None, now: datet
         open_status=get_open_status(row.hours, now),
         distance_km=calculate_rounded_distance_km(origin, row),
     )
-
-
-def join_to_restaurants(correlated_select: AnySelect) -> AnySelect:
-    """Add the restaurant's reference columns to a SELECT whose WHERE clause refers to `Restaurant.id`."""
-    rows = correlated_select.lateral()
-    return select(rows, *RESTAURANT_REFERENCE_COLUMNS).join_from(Restaurant, rows, true())
 
 
 def select_matching_restaurants(names: ParameterNames) -> AnySelect:
