@@ -9,7 +9,12 @@ import { useFormatters } from "@/hooks/useFormatters";
 import { PriceTag } from "./PriceTag";
 import { ThumbnailRow } from "./ThumbnailRow";
 
-export function NearbyMenuItemRow({ menuItem }: { menuItem: MenuItemSummary }): ReactNode {
+interface NearbyMenuItemRowProps {
+  menuItem: MenuItemSummary;
+  imageSize?: number;
+}
+
+export function NearbyMenuItemRow({ menuItem, imageSize = 64 }: NearbyMenuItemRowProps): ReactNode {
   const navigation = useNavigation();
   const { localizeText, formatDistance } = useFormatters();
   const { restaurant } = menuItem;
@@ -17,7 +22,7 @@ export function NearbyMenuItemRow({ menuItem }: { menuItem: MenuItemSummary }): 
     <ThumbnailRow
       imageKey={menuItem.photoKey}
       categoryId={restaurant.categoryIds[0]}
-      imageSize={64}
+      imageSize={imageSize}
       title={localizeText(menuItem.name)}
       trailing={<PriceTag priceLek={menuItem.priceLek} />}
       onPress={() => navigation.navigate("RestaurantDetail", { restaurantId: restaurant.id, menuItemId: menuItem.id })}

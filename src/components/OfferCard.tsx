@@ -20,7 +20,7 @@ import { Thumbnail } from "./Thumbnail";
 
 export const OFFER_IMAGE_HEIGHT = 104;
 const IMAGE_SIZE = { width: 108, height: OFFER_IMAGE_HEIGHT };
-const COMPACT_IMAGE_SIZE = { width: 76, height: 88 };
+export const COMPACT_IMAGE_SIZE = { width: 76, height: 88 };
 
 interface OfferCardProps {
   offer: OfferSummary;

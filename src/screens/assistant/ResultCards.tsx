@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 import type { ChatMessage } from "@/api/chat";
 import type { OfferSummary } from "@/api/discovery";
 import { NearbyMenuItemRow } from "@/components/NearbyMenuItemRow";
-import { OfferCard } from "@/components/OfferCard";
+import { COMPACT_IMAGE_SIZE, OfferCard } from "@/components/OfferCard";
 import { ThumbnailRow } from "@/components/ThumbnailRow";
 import { Badge } from "@/components/ui/Badge";
 import { GroupedCard } from "@/components/ui/GroupedCard";
@@ -23,7 +23,7 @@ export function ResultCards({ offers, menuItems }: Pick<ChatMessage, "offers" | 
         <OfferResult key={offer.id} offer={offer} />
       ))}
       {menuItems.map((menuItem) => (
-        <NearbyMenuItemRow key={menuItem.id} menuItem={menuItem} />
+        <NearbyMenuItemRow key={menuItem.id} menuItem={menuItem} imageSize={COMPACT_IMAGE_SIZE.width} />
       ))}
     </GroupedCard>
   );
@@ -40,7 +40,7 @@ function OfferResult({ offer }: { offer: OfferSummary }): ReactNode {
     <ThumbnailRow
       imageKey={offer.imageKey}
       categoryId={offer.restaurant.categoryIds[0]}
-      imageSize={64}
+      imageSize={COMPACT_IMAGE_SIZE.width}
       title={localizeText(offer.title)}
       subtitle={offer.restaurant.name}
       trailing={<Badge label={t("common.ended")} />}
