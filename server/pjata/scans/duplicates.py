@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pjata.core.search import fold_case_and_accents
 from pjata.core.text import LANGUAGES, LocalizedText
+from pjata.menus.models import DEFAULT_SECTION_NAME
 from pjata.menus.schemas import MenuItemRead, MenuRead, MenuSectionRead
 from pjata.scans.schemas import ScanItem
 
@@ -15,7 +16,10 @@ def fold_names(name: LocalizedText) -> set[str]:
 
 def is_same_dish(item: ScanItem, section: MenuSectionRead, menu_item: MenuItemRead) -> bool:
     """Compare two items of one name. With another section and another price, "Suxhuk" is a pizza, not the sausage."""
-    has_same_section = not item.section or fold_case_and_accents(item.section) in fold_names(section.name)
+    # A missing section, like the one that a new menu starts with, can hold any dish.
+    if not item.section or section.name == DEFAULT_SECTION_NAME:
+        return True
+    has_same_section = fold_case_and_accents(item.section) in fold_names(section.name)
     return has_same_section or item.price_lek in {None, menu_item.price_lek}
 
 

@@ -2,8 +2,9 @@ from unittest.mock import ANY
 
 import pytest
 
-from pjata.integrations.scan_results import ScanError, ScanErrorCode
+from pjata.integrations.scan_results import RecognizedItem, ScanError, ScanErrorCode
 from pjata.media.tasks import purge_unattached_media
+from pjata.menus.models import DEFAULT_SECTION_NAME
 from pjata.scans.jobs import MAX_ATTEMPT_COUNT, purge_old_scans
 
 
@@ -37,13 +38,21 @@ async def test_duplicate_ignores_case_accents_and_language(
 
 
 @pytest.mark.parametrize(
-    ("section_name", "price_lek", "expected"), [("GATIME", 900, True), ("Pica", 650, True), ("Pica", 900, False)]
+    ("section_name", "price_lek", "expected"),
+    [
+        ({"sq": "PICA", "en": ""}, 400, True),
+        (DEFAULT_SECTION_NAME, 400, True),
+        ({"sq": "Mish", "en": ""}, 550, True),
+        ({"sq": "Mish", "en": ""}, 400, False),
+    ],
+    ids=["same section", "default section", "same price", "other section and price"],
 )
-async def test_duplicate_needs_same_section_or_price(
-    scan_id, run_scan, restaurant, create_section, create_menu_item, section_name, price_lek, expected
+async def test_same_name_is_duplicate_unless_section_and_price_differ(
+    scan_id, run_scan, scanner, restaurant, create_section, create_menu_item, section_name, price_lek, expected
 ):
-    section = await create_section(restaurant, name={"sq": section_name, "en": ""})
-    await create_menu_item(section, name={"sq": "Tavë kosi", "en": ""}, price_lek=price_lek)
+    scanner.items = [RecognizedItem(section="Pica", name="Suxhuk", description="", price_lek=550)]
+    section = await create_section(restaurant, name=section_name)
+    await create_menu_item(section, name={"sq": "Suxhuk", "en": ""}, price_lek=price_lek)
 
     scan = await run_scan(scan_id)
 
